@@ -1,0 +1,10 @@
+"""Limits on one file. A file past any of them is indexed by its name alone."""
+
+MAX_FILE_BYTES = 100 * 2**20
+MAX_UNPACKED_BYTES = 2**30
+MAX_IMAGE_PIXELS = 120_000_000
+EXTRACTION_TIMEOUT_SECONDS = 60
+EXTRACTION_MEMORY_BYTES = 2 * 2**30
+
+# Extraction stops here, because the index takes no more of an item's text.
+MAX_TEXT_CHARACTERS = 1_000_000
