@@ -1,0 +1,1 @@
+"""The Ninefold server: one search across an organisation's office apps."""
