@@ -1,6 +1,8 @@
 :root {
   color-scheme: light dark;
-  font: 16px/1.4 system-ui, sans-serif;
+  font:
+    16px/1.4 system-ui,
+    sans-serif;
 }
 
 main {
