@@ -3,7 +3,7 @@
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
-from fastapi import APIRouter, FastAPI
+from fastapi import FastAPI
 from pydantic.alias_generators import to_camel
 
 from ninefold.api.body_limit import BodyLimitMiddleware
@@ -11,13 +11,34 @@ from ninefold.api.error_handlers import register_error_handlers
 from ninefold.api.health import SERVER_VERSION
 from ninefold.api.health import router as health_router
 from ninefold.api.request_log import RequestLogMiddleware
+from ninefold.auth.router import router as auth_router
+from ninefold.catalogue.router import router as catalogue_router
 from ninefold.config import Config
+from ninefold.contacts.router import router as contacts_router
 from ninefold.database import RequestSessions, create_database_engine
+from ninefold.feedback.router import router as feedback_router
+from ninefold.ingest.router import router as ingest_router
+from ninefold.items.router import router as items_router
 from ninefold.media.queue import JobQueue
+from ninefold.media.router import router as media_router
+from ninefold.saved_searches.router import router as saved_searches_router
 from ninefold.schemas import describe_errors
+from ninefold.search.router import router as search_router
+from ninefold.search_settings.router import router as search_settings_router
+from ninefold.sso.router import router as sso_router
 
-PUBLIC_ROUTERS = [health_router]
-AUTHENTICATED_ROUTERS: list[APIRouter] = []
+PUBLIC_ROUTERS = [health_router, auth_router, sso_router]
+AUTHENTICATED_ROUTERS = [
+    catalogue_router,
+    search_settings_router,
+    saved_searches_router,
+    feedback_router,
+    search_router,
+    contacts_router,
+    items_router,
+    media_router,
+    ingest_router,
+]
 
 
 @asynccontextmanager

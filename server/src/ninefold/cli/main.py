@@ -6,7 +6,19 @@ from collections.abc import Sequence
 import typer
 from sqlalchemy.exc import DBAPIError
 
-from ninefold.cli import migrate, organisation
+from ninefold.cli import (
+    catalogue,
+    feedback,
+    imports,
+    member,
+    migrate,
+    organisation,
+    reindex,
+    serve,
+    source,
+    sso,
+    worker,
+)
 from ninefold.errors import NinefoldError
 
 app = typer.Typer(
@@ -15,7 +27,16 @@ app = typer.Typer(
     pretty_exceptions_enable=False,
 )
 app.command("migrate")(migrate.migrate_database)
+app.command("serve")(serve.serve_api)
+app.command("worker")(worker.run_worker)
+app.command("reindex")(reindex.reindex_organisation)
+app.command("import")(imports.import_content)
 app.add_typer(organisation.app, name="organisation")
+app.add_typer(member.app, name="member")
+app.add_typer(source.app, name="source")
+app.add_typer(catalogue.app, name="catalogue")
+app.add_typer(sso.app, name="sso")
+app.add_typer(feedback.app, name="feedback")
 
 
 def main(arguments: Sequence[str] | None = None) -> int:

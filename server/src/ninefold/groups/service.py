@@ -1,0 +1,76 @@
+from collections.abc import Iterable, Mapping
+from uuid import UUID
+
+from sqlalchemy import ARRAY, Text, any_, bindparam, delete, func, insert, literal, select
+from sqlalchemy.orm import Session
+
+from ninefold.accounts.schemas import Caller
+from ninefold.groups.models import GroupMember
+from ninefold.groups.principals import (
+    derive_directory_group_id,
+    derive_person_id,
+    derive_source_group_id,
+)
+from ninefold.sources.lock import lock_content
+from ninefold.sources.models import Source
+
+_SELECT_GROUP_IDS = select(GroupMember.group_id).filter_by(
+    organisation_id=bindparam("organisation_id"), email=bindparam("email")
+)
+
+
+def list_principal_ids(session: Session, caller: Caller) -> list[UUID]:
+    """Return every principal through which `caller` may read an item."""
+    group_ids = session.scalars(
+        _SELECT_GROUP_IDS, {"organisation_id": caller.organisation_id, "email": caller.email}
+    )
+    person_id = derive_person_id(caller.organisation_id, caller.email)
+    return [caller.organisation_id, person_id, *group_ids]
+
+
+def replace_source_group(
+    session: Session, source: Source, name: str, emails: Iterable[str]
+) -> None:
+    lock_content(session, source.organisation_id)
+    group_id = derive_source_group_id(source.id, name)
+    session.execute(
+        delete(GroupMember).filter_by(organisation_id=source.organisation_id, group_id=group_id)
+    )
+    rows = select(
+        literal(source.organisation_id),
+        literal(source.id),
+        literal(group_id),
+        literal(name),
+        func.unnest(literal(sorted({email.lower() for email in emails}), ARRAY(Text))),
+    )
+    column_names = ["organisation_id", "source_id", "group_id", "group_name", "email"]
+    session.execute(insert(GroupMember).from_select(column_names, rows))
+
+
+def replace_directory_groups(
+    session: Session, organisation_id: UUID, group_names_by_email: Mapping[str, Iterable[str]]
+) -> None:
+    """Set the directory groups of each listed person. Other people keep theirs."""
+    lock_content(session, organisation_id)
+    session.execute(
+        delete(GroupMember)
+        .filter_by(organisation_id=organisation_id, source_id=None)
+        .where(GroupMember.email == any_(literal(list(group_names_by_email), ARRAY(Text))))
+    )
+    names_by_key = {
+        (email, derive_directory_group_id(organisation_id, name)): name
+        for email, names in group_names_by_email.items()
+        for name in names
+    }
+    session.add_all(
+        GroupMember(
+            organisation_id=organisation_id, email=email, group_id=group_id, group_name=name
+        )
+        for (email, group_id), name in names_by_key.items()
+    )
+    session.flush()
+
+
+def remove_from_groups(session: Session, organisation_id: UUID, email: str) -> None:
+    lock_content(session, organisation_id)
+    session.execute(delete(GroupMember).filter_by(organisation_id=organisation_id, email=email))

@@ -1,0 +1,50 @@
+"""The organisation's known terms and their stems."""
+
+from collections.abc import Collection, Sequence
+from uuid import UUID
+
+from sqlalchemy import delete, text
+from sqlalchemy.orm import Session
+from Stemmer import Stemmer
+
+from ninefold.accounts.models import Organisation
+from ninefold.search_index.models import VocabularyTerm
+
+_SELECT_KNOWN_TERMS = text("""
+    SELECT ARRAY(
+        SELECT term FROM vocabulary_terms
+        WHERE organisation_id = :organisation_id AND term = ANY(string_to_array(:terms, ' '))
+    )
+""")
+_INSERT_TERMS = text("""
+    INSERT INTO vocabulary_terms (organisation_id, term, stem)
+    SELECT :organisation_id, *
+    FROM unnest(string_to_array(:terms, ' '), string_to_array(:stems, ' '))
+    ON CONFLICT DO NOTHING
+""")
+
+
+def stem_terms(language: str, terms: Sequence[str]) -> list[str]:
+    # A stemmer is cheap to create, and is not safe to share between threads.
+    stems = Stemmer(language, 0).stemWords(terms)
+    return [stem or term for term, stem in zip(terms, stems, strict=True)]
+
+
+def find_known_terms(session: Session, organisation_id: UUID, terms: Collection[str]) -> set[str]:
+    parameters = {"organisation_id": organisation_id, "terms": " ".join(terms)}
+    return set(session.execute(_SELECT_KNOWN_TERMS, parameters).scalar_one())
+
+
+def add_terms(session: Session, organisation_id: UUID, terms: set[str]) -> None:
+    sorted_terms = sorted(terms)
+    language = session.get_one(Organisation, organisation_id).language
+    parameters = {
+        "organisation_id": organisation_id,
+        "terms": " ".join(sorted_terms),
+        "stems": " ".join(stem_terms(language, sorted_terms)),
+    }
+    session.execute(_INSERT_TERMS, parameters)
+
+
+def clear_vocabulary(session: Session, organisation_id: UUID) -> None:
+    session.execute(delete(VocabularyTerm).filter_by(organisation_id=organisation_id))
