@@ -1,11 +1,11 @@
 """The model base class, the engine, and the transaction that each request runs in."""
 
 import asyncio
-from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager
+from collections.abc import AsyncIterator, Callable, Iterator
+from contextlib import asynccontextmanager, contextmanager
 from datetime import datetime
 from enum import StrEnum
-from typing import Annotated, Any, ClassVar
+from typing import Annotated, Any, ClassVar, Concatenate, ParamSpec, TypeVar
 
 from fastapi import Depends, Request
 from fastapi.concurrency import contextmanager_in_threadpool, run_in_threadpool
@@ -22,10 +22,14 @@ from sqlalchemy import (
     make_url,
     select,
 )
-from sqlalchemy.orm import DeclarativeBase, Session, sessionmaker
+from sqlalchemy.orm import DeclarativeBase, Session
 
+from ninefold.cancellation import cancel_on_disconnect
 from ninefold.config import Config
 from ninefold.errors import NinefoldError, ServiceUnavailableError
+
+P = ParamSpec("P")
+T = TypeVar("T")
 
 # JIT compilation costs more than any of our statements takes to run.
 CONNECTION_SETTINGS_SQL = """
@@ -92,7 +96,7 @@ class RequestSessions:
     """
 
     def __init__(self, engine: Engine, config: Config) -> None:
-        self._session_factory = sessionmaker(engine, expire_on_commit=False)
+        self._engine = engine
         self._semaphore = asyncio.Semaphore(config.database_pool_size)
         self._queue_timeout_seconds = config.queue_timeout_seconds
 
@@ -104,21 +108,41 @@ class RequestSessions:
         except TimeoutError:
             raise ServiceUnavailableError("The server is busy.", code="overloaded") from None
         try:
-            async with contextmanager_in_threadpool(self._session_factory.begin()) as session:
+            async with contextmanager_in_threadpool(self._open_session()) as session:
                 yield session
         finally:
             self._semaphore.release()
+
+    async def run_transaction(
+        self, function: Callable[Concatenate[Session, P], T], *args: P.args, **kwargs: P.kwargs
+    ) -> T:
+        """Call a service `function` from an async route, in a transaction of its own."""
+        async with self.begin_transaction() as session:
+            return await run_in_threadpool(function, session, *args, **kwargs)
+
+    @contextmanager
+    def _open_session(self) -> Iterator[Session]:
+        with Session(self._engine, expire_on_commit=False) as session:
+            # Connects here, in a worker thread, so that async code can ask for the connection.
+            session.connection()
+            try:
+                yield session
+            except NinefoldError as error:
+                if error.commits_transaction:
+                    session.commit()
+                raise
+            session.commit()
 
 
 async def provide_session(request: Request) -> AsyncIterator[Session]:
     request_sessions: RequestSessions = request.app.state.request_sessions
     async with request_sessions.begin_transaction() as session:
-        try:
+        driver_connection = session.connection().connection.driver_connection
+        if request.method == "GET" and driver_connection:
+            async with cancel_on_disconnect(request, driver_connection):
+                yield session
+        else:
             yield session
-        except NinefoldError as error:
-            if error.commits_transaction:
-                await run_in_threadpool(session.commit)
-            raise
 
 
 # The function scope commits before the response is sent, so a failed commit is never a success.

@@ -77,6 +77,13 @@ class RateLimitedError(NinefoldError):
         return {"Retry-After": str(self.retry_after_seconds)}
 
 
+class ClientDisconnectedError(NinefoldError):
+    """Only the access log sees this status code, which is the one that nginx uses."""
+
+    status_code = 499
+    default_code = "client_disconnected"
+
+
 class ServiceUnavailableError(NinefoldError):
     status_code = 503
     default_code = "service_unavailable"

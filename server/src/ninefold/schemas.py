@@ -16,6 +16,7 @@ from pydantic import (
 )
 from pydantic.alias_generators import to_camel
 
+EPOCH = datetime(1970, 1, 1, tzinfo=UTC)
 MAX_EMAIL_LENGTH = 254
 MAX_LINK_LENGTH = 2048
 # Links with these schemes would run code, read local data or re-enter the app.
@@ -85,6 +86,10 @@ def convert_to_utc(time: datetime) -> datetime:
         raise ValueError("must be between the years 1 and 9999 in UTC") from None
 
 
+def clamp_client_time(time: datetime) -> datetime:
+    return min(max(time, EPOCH), datetime.now(UTC))
+
+
 # Runs before any constraint listed ahead of it:
 # Annotated[str, StringConstraints(max_length=60), Sanitised].
 Sanitised = BeforeValidator(lambda value: sanitise_text(value) if isinstance(value, str) else value)
@@ -96,6 +101,8 @@ DeepLink = Annotated[Link, AfterValidator(validate_deep_link)]
 WebUrl = Annotated[Link, AfterValidator(validate_web_url)]
 TimeZoneName = Annotated[str, StringConstraints(max_length=64), AfterValidator(validate_time_zone)]
 UtcDatetime = Annotated[AwareDatetime, AfterValidator(convert_to_utc)]
+# A time from a phone, whose clock may be wrong.
+ClientDatetime = Annotated[UtcDatetime, AfterValidator(clamp_client_time)]
 
 
 class ErrorResponse(ApiModel):

@@ -1,7 +1,6 @@
 """Password hashing. This is the only module that imports passlib."""
 
 import secrets
-from threading import BoundedSemaphore
 from typing import Annotated
 
 from passlib.context import CryptContext
@@ -9,26 +8,21 @@ from pydantic import StringConstraints
 
 MIN_PASSWORD_LENGTH = 12
 MAX_PASSWORD_LENGTH = 256
-# One hash takes 64 MiB of memory.
-MAX_CONCURRENT_HASHES = 2
 
 NewPassword = Annotated[
     str, StringConstraints(min_length=MIN_PASSWORD_LENGTH, max_length=MAX_PASSWORD_LENGTH)
 ]
 
 _crypt_context = CryptContext(schemes=["argon2"])
-_hash_semaphore = BoundedSemaphore(MAX_CONCURRENT_HASHES)
 
 
 def hash_password(password: str) -> str:
-    with _hash_semaphore:
-        return _crypt_context.hash(password)
+    return _crypt_context.hash(password)
 
 
 def verify_password(password: str, password_hash: str | None) -> bool:
     """Check `password`. A missing hash is a mismatch, and takes as long as any other."""
-    with _hash_semaphore:
-        return _crypt_context.verify(password, password_hash)
+    return _crypt_context.verify(password, password_hash)
 
 
 def generate_password() -> str:

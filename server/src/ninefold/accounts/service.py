@@ -3,9 +3,10 @@
 import re
 
 import Stemmer
-from sqlalchemy import select
+from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
+from ninefold.accounts import schemas
 from ninefold.accounts.models import Organisation, User
 from ninefold.errors import ConflictError, InvalidInputError, NotFoundError
 from ninefold.schemas import sanitise_text
@@ -75,3 +76,30 @@ def create_user(
     session.add(user)
     session.flush()
     return user
+
+
+def describe_user(user: User) -> schemas.User:
+    return schemas.User.model_validate(user, from_attributes=True)
+
+
+def describe_account(user: User) -> schemas.Account:
+    membership = user.membership
+    if membership is None:
+        return schemas.Account(user=describe_user(user), membership=None, organisation=None)
+    return schemas.Account(
+        user=describe_user(user),
+        membership=schemas.Membership(
+            user_id=user.id,
+            org_id=membership.organisation_id,
+            role=membership.role,
+            status=membership.status,
+        ),
+        organisation=schemas.Organisation.model_validate(
+            membership.organisation, from_attributes=True
+        ),
+    )
+
+
+def lock_email(session: Session, email: str) -> None:
+    """Run transactions for `email` one at a time, whether or not it has an account."""
+    session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(email, 0))))

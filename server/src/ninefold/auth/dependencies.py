@@ -1,5 +1,6 @@
 """Route parameters that say who may call a route."""
 
+from collections.abc import AsyncIterator
 from typing import Annotated
 from uuid import UUID
 
@@ -45,6 +46,13 @@ def get_active_member(family_id: FamilyId, session: DatabaseSession) -> Caller:
 async def get_client_address(request: Request) -> str:
     return request.client.host if request.client else ""
 
+
+async def hold_hashing_slot() -> AsyncIterator[None]:
+    yield
+
+
+# A password hash takes 64 MiB. Further requests wait here, before they take a connection.
+HASHING_LIMIT = Depends(hold_hashing_slot, scope="function", max_concurrency=2)
 
 SignedInUser = Annotated[User, Depends(get_signed_in_user)]
 ActiveMember = Annotated[Caller, Depends(get_active_member)]

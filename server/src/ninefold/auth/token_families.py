@@ -7,8 +7,8 @@ from pydantic import SecretStr
 from sqlalchemy import delete, select
 from sqlalchemy.orm import Session
 
-from ninefold.accounts import schemas as account_schemas
 from ninefold.accounts.models import User
+from ninefold.accounts.service import describe_user
 from ninefold.auth.access_tokens import encode_access_token
 from ninefold.auth.callers import get_family_owner
 from ninefold.auth.models import RefreshToken, TokenFamily
@@ -35,7 +35,7 @@ def start_family(
     return LoginResponse(
         access_token=tokens.access_token,
         refresh_token=tokens.refresh_token,
-        user=account_schemas.User.model_validate(user, from_attributes=True),
+        user=describe_user(user),
     )
 
 

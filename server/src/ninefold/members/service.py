@@ -1,15 +1,17 @@
-"""Adds, changes and removes an organisation's members. Emails arrive normalised."""
+"""An organisation's members. Emails arrive normalised."""
 
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import func, select
 from sqlalchemy.orm import Session, contains_eager
 
 from ninefold.accounts.models import Membership, Role, User
 from ninefold.accounts.service import create_user, find_user, normalise_name
-from ninefold.auth.token_families import revoke_user_families
+from ninefold.auth.service import set_password_hash
+from ninefold.contacts.service import register_member
 from ninefold.errors import ConflictError, NotFoundError
+from ninefold.groups.models import GroupMember
 
 
 def add_member(
@@ -25,13 +27,17 @@ def add_member(
     if user.membership is not None:
         raise ConflictError(f"{email} is already a member of {user.membership.organisation.domain}")
 
-    user.display_name = normalise_name(name)
     if password_hash is not None:
-        user.password_hash = password_hash
-        revoke_user_families(session, user.id)
+        set_password_hash(session, user, password_hash)
     user.membership = Membership(organisation_id=organisation_id, role=role)
     session.flush()
+    rename_member(session, user.membership, name)
     return user.membership
+
+
+def rename_member(session: Session, membership: Membership, name: str) -> None:
+    membership.user.display_name = normalise_name(name)
+    register_member(session, membership.organisation_id, membership.user)
 
 
 def get_member(session: Session, organisation_id: UUID, email: str) -> Membership:
@@ -49,3 +55,13 @@ def list_members(session: Session, organisation_id: UUID) -> Sequence[Membership
         .where(Membership.organisation_id == organisation_id)
         .order_by(User.email)
     ).all()
+
+
+def list_directory_group_names(session: Session, organisation_id: UUID) -> dict[str, list[str]]:
+    """Return the sorted names of each email's directory groups."""
+    rows = session.execute(
+        select(GroupMember.email, func.array_agg(GroupMember.group_name))
+        .filter_by(organisation_id=organisation_id, source_id=None)
+        .group_by(GroupMember.email)
+    )
+    return {email: sorted(group_names) for email, group_names in rows}

@@ -4,7 +4,7 @@ from uuid import UUID
 from pydantic import Field, field_validator
 
 from ninefold.catalogue.apps import AppId
-from ninefold.schemas import ApiModel, UtcDatetime
+from ninefold.schemas import ApiModel, ClientDatetime
 from ninefold.search_settings.models import HighlightColour
 
 
@@ -15,7 +15,7 @@ class SearchSettingsUpdate(ApiModel):
     highlight_colour: HighlightColour
     per_app_limit: Literal[3, 5, 10]
     keep_history: bool
-    updated_at: UtcDatetime
+    updated_at: ClientDatetime
 
     @field_validator("app_order")
     @classmethod

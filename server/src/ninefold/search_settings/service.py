@@ -1,5 +1,4 @@
 from collections.abc import Sequence
-from datetime import UTC, datetime
 
 from sqlalchemy import bindparam, select
 from sqlalchemy.dialects.postgresql import insert
@@ -8,11 +7,9 @@ from sqlalchemy.orm import Session
 from ninefold.accounts.models import Role
 from ninefold.accounts.schemas import Caller
 from ninefold.catalogue.apps import AppId, list_app_ids
+from ninefold.schemas import EPOCH
 from ninefold.search_settings import models
 from ninefold.search_settings.schemas import SearchSettings, SearchSettingsUpdate
-
-# Earlier than any write, so that a phone's own settings always win over the defaults.
-DEFAULTS_UPDATED_AT = datetime(1970, 1, 1, tzinfo=UTC)
 
 APP_ORDER_STATEMENT = select(models.SearchSettings.app_order).where(
     models.SearchSettings.organisation_id == bindparam("organisation_id"),
@@ -45,7 +42,7 @@ def get_settings(session: Session, caller: Caller) -> SearchSettings:
 
 def save_settings(session: Session, caller: Caller, update: SearchSettingsUpdate) -> SearchSettings:
     """Store `update` unless a later write exists, and return the settings that won."""
-    values = update.model_dump() | {"updated_at": min(update.updated_at, datetime.now(UTC))}
+    values = update.model_dump()
     session.execute(
         insert(models.SearchSettings)
         .values(organisation_id=caller.organisation_id, user_id=caller.user_id, **values)
@@ -67,7 +64,8 @@ def _build_default_settings(caller: Caller) -> SearchSettings:
         highlight_colour=models.HighlightColour.YELLOW,
         per_app_limit=5,
         keep_history=True,
-        updated_at=DEFAULTS_UPDATED_AT,
+        # Earlier than any write, so that a phone's own settings win over the defaults.
+        updated_at=EPOCH,
     )
 
 
