@@ -1,0 +1,14 @@
+import * as z from "zod/mini";
+
+import { createAsyncStorageRecord } from "@/lib/storage/record";
+import type { Appearance } from "@/lib/types";
+
+export const appearanceRecord = createAsyncStorageRecord<Appearance>(
+  "appearance",
+  z.enum(["system", "light", "dark"]),
+);
+
+export const serverUrlRecord = createAsyncStorageRecord("server-url", z.url());
+
+/** Absent on the first launch after an install. iOS keeps secure storage across a reinstall. */
+export const installMarkerRecord = createAsyncStorageRecord("install-marker", z.literal(true));

@@ -1,0 +1,31 @@
+import * as z from "zod/mini";
+
+import type { Services } from "@/lib/services";
+import { profileSchema } from "@/lib/storage/api-schemas";
+import { createRecord, type StoredRecord } from "@/lib/storage/record";
+import { createTaskQueue } from "@/lib/task-queue";
+import type { Profile, TokenPair } from "@/lib/types";
+
+/** The profile is stored with the tokens, so that a launch needs no request to know the user. */
+export type StoredSession = { serverUrl: string; tokens: TokenPair; profile: Profile };
+
+const storedSessionSchema = z.object({
+  serverUrl: z.string(),
+  tokens: z.object({ accessToken: z.string(), refreshToken: z.string() }),
+  profile: profileSchema,
+});
+
+export function createSessionRecord(
+  tokenStorage: Services["tokenStorage"],
+): StoredRecord<StoredSession> {
+  // Writes run in order, so that a slow one cannot restore the tokens after a sign-out.
+  const queue = createTaskQueue();
+  return createRecord<StoredSession>(
+    {
+      read: tokenStorage.read,
+      write: (value) => queue.enqueue(() => tokenStorage.write(value)),
+      remove: () => queue.enqueue(tokenStorage.remove),
+    },
+    storedSessionSchema,
+  );
+}

@@ -1,0 +1,37 @@
+import { QUERY_LENGTH } from "@/constants/limits";
+import { validateLength, type LengthError } from "@/lib/text";
+import type { RootState } from "@/store/types";
+
+export type SessionStatus =
+  "restoring" | "needsServer" | "signedOut" | "noOrganisation" | "signedIn";
+
+export function selectSessionStatus({ session }: RootState): SessionStatus {
+  if (session.isRestoring) return "restoring";
+  if (session.serverUrl === null) return "needsServer";
+  if (session.profile === null) return "signedOut";
+  return session.profile.membership ? "signedIn" : "noOrganisation";
+}
+
+export function selectIsAdmin({ session }: RootState): boolean {
+  const membership = session.profile?.membership;
+  return membership?.role === "admin" && membership.status === "active";
+}
+
+export function selectOrganisationId({ session }: RootState): string | undefined {
+  return session.profile?.organisation?.id;
+}
+
+export function selectUnsentFeedbackCount({ outbox }: RootState): number {
+  return outbox.feedbackEntries.filter(({ status }) => status !== "sent").length;
+}
+
+export function selectHasQueuedWrites({ outbox }: RootState): boolean {
+  return (
+    outbox.pendingSettings !== null ||
+    outbox.feedbackEntries.some(({ status }) => status === "queued")
+  );
+}
+
+export function selectQueryLengthError({ search }: RootState): LengthError | null {
+  return validateLength(search.text.trim(), QUERY_LENGTH);
+}

@@ -1,0 +1,48 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { format } from "node:util";
+
+// Only native modules are mocked here. Tests reach the app's own modules through `createApp`.
+
+jest.mock("@react-native-async-storage/async-storage", () =>
+  jest.requireActual("@react-native-async-storage/async-storage/jest/async-storage-mock"),
+);
+
+jest.mock("@react-native-community/netinfo", () =>
+  jest.requireActual("@react-native-community/netinfo/jest/netinfo-mock"),
+);
+
+jest.mock(
+  "react-native-safe-area-context",
+  () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
+);
+
+jest.mock("expo-crypto", () => {
+  const crypto = jest.requireActual("node:crypto");
+  return {
+    ...jest.requireActual("expo-crypto"),
+    randomUUID: crypto.randomUUID,
+    getRandomValues: crypto.randomFillSync,
+    digestStringAsync: async (_: string, text: string) =>
+      crypto.createHash("sha256").update(text).digest("base64"),
+  };
+});
+
+const consoleMessages: string[] = [];
+
+beforeEach(async () => {
+  // Time passes only when a test advances it, so a slow machine cannot change a result.
+  jest.useFakeTimers({
+    now: new Date("2027-01-09T09:41:00"),
+    doNotFake: ["nextTick", "queueMicrotask"],
+  });
+  for (const method of ["warn", "error"] as const) {
+    jest
+      .spyOn(console, method)
+      .mockImplementation((...values) => consoleMessages.push(format(...values)));
+  }
+  await AsyncStorage.clear();
+});
+
+afterEach(() => {
+  expect(consoleMessages.splice(0)).toEqual([]);
+});
