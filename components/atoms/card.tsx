@@ -1,0 +1,15 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View, type ViewProps } from "react-native";
+
+import { radii } from "@/constants/theme";
+import { useTheme } from "@/contexts/theme-context";
+
+export function Card({ style, ...viewProps }: ViewProps): ReactElement {
+  const { colors } = useTheme();
+
+  return <View style={[styles.card, { backgroundColor: colors.surface }, style]} {...viewProps} />;
+}
+
+const styles = StyleSheet.create({
+  card: { borderRadius: radii.card },
+});

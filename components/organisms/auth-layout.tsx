@@ -1,0 +1,51 @@
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { AppLogo } from "@/components/atoms/app-logo";
+import { AppText } from "@/components/atoms/app-text";
+import { ScreenLayout, ScreenScrollView } from "@/components/organisms/screen-layout";
+import { sizes, spacing } from "@/constants/theme";
+import { useKeyboardHeight } from "@/hooks/use-keyboard-height";
+
+type AuthLayoutProps = { title: string; subtitle: string; children: ReactNode; footer?: ReactNode };
+
+/** The logo, a title and a form, for the screens that come before sign-in. */
+export function AuthLayout({ title, subtitle, children, footer }: AuthLayoutProps): ReactElement {
+  // The introduction gives way to the keyboard, which would otherwise cover the submit button.
+  const isKeyboardOpen = useKeyboardHeight() > 0;
+
+  return (
+    <ScreenLayout>
+      <ScreenScrollView contentContainerStyle={styles.content}>
+        <View style={styles.topSpacer} />
+        {!isKeyboardOpen && <AppLogo />}
+        <View style={styles.introduction}>
+          <AppText role="heading" variant="largeTitle">
+            {title}
+          </AppText>
+          {!isKeyboardOpen && (
+            <AppText variant="input" color="textSecondary">
+              {subtitle}
+            </AppText>
+          )}
+        </View>
+        <View style={styles.form}>{children}</View>
+        <View style={styles.bottomSpacer} />
+        {footer}
+      </ScreenScrollView>
+    </ScreenLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    alignSelf: "center",
+    width: "100%",
+    maxWidth: sizes.maxFormWidth,
+    paddingHorizontal: spacing.xxl,
+  },
+  topSpacer: { flexGrow: 1, minHeight: spacing.md },
+  bottomSpacer: { flexGrow: 2 },
+  introduction: { gap: spacing.xs, paddingTop: spacing.lg, paddingBottom: spacing.xxxl },
+  form: { gap: spacing.xl },
+});
