@@ -1,0 +1,1 @@
+"""Development tooling. The released server imports nothing from this package."""

@@ -1,0 +1,1 @@
+"""The Harbourline demo organisation."""
