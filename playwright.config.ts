@@ -12,12 +12,13 @@ import {
   SERVER_ENVIRONMENT,
 } from "./e2e/support/environment";
 
+const PREVIEW_DIRECTORY = process.env.E2E_PREVIEW_DIRECTORY || "dev/dist";
 const DEV_SERVER_COMMAND = `${POETRY_RUN_COMMAND} python -m dev.server`;
 
 const processes = [
   {
     name: "Preview",
-    command: `npx sirv dev/dist --single --quiet --host 127.0.0.1 --port ${PREVIEW_PORT}`,
+    command: `npx sirv ${PREVIEW_DIRECTORY} --single --quiet --host 127.0.0.1 --port ${PREVIEW_PORT}`,
     url: PREVIEW_URL,
   },
   {
