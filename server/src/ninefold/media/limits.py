@@ -6,5 +6,5 @@ MAX_IMAGE_PIXELS = 120_000_000
 EXTRACTION_TIMEOUT_SECONDS = 60
 EXTRACTION_MEMORY_BYTES = 2 * 2**30
 
-# Extraction stops here, because the index takes no more of an item's text.
+# Equals `items.models.MAX_TEXT_LENGTH`, whose module is too slow to import once a file.
 MAX_TEXT_CHARACTERS = 1_000_000

@@ -1,7 +1,7 @@
 import pytest
 
+from ninefold.items.models import MAX_TEXT_LENGTH
 from ninefold.media.extraction import csv, html, markdown, txt
-from ninefold.media.limits import MAX_TEXT_CHARACTERS
 
 
 @pytest.fixture
@@ -17,12 +17,16 @@ def test_control_characters_are_removed(extract_text):
     assert extract_text(txt, "bud\x00get\x1a".encode("utf-8-sig")) == "budget"
 
 
+def test_terminal_colour_codes_are_removed(extract_text):
+    assert extract_text(txt, b"The build of the server \x1b[32mpassed\x1b[0m").endswith(" passed")
+
+
 def test_windows_line_endings_become_newlines(extract_text):
     assert extract_text(txt, b"one\r\ntwo\r\n") == "one\ntwo"
 
 
 def test_text_is_cut_at_the_character_limit(extract_text):
-    assert len(extract_text(txt, b"budget " * 200_000)) == MAX_TEXT_CHARACTERS
+    assert len(extract_text(txt, b"budget " * 200_000)) == MAX_TEXT_LENGTH
 
 
 @pytest.mark.parametrize("delimiter", [",", ";", "\t", "|"])

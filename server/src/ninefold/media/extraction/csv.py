@@ -16,4 +16,5 @@ def extract_file(path: Path) -> Extraction:
     csv.field_size_limit(MAX_FILE_BYTES)
     # The delimiter affects only the layout: every word is indexed whichever is chosen.
     rows = csv.reader(StringIO(text, newline=""), delimiter=max(_DELIMITERS, key=text.count))
-    return Extraction(join_text("\t".join(row) + "\n" for row in rows if any(row)))
+    lines = ("\t".join(row) + "\n" for row in rows)
+    return Extraction(join_text(line for line in lines if line.strip()))

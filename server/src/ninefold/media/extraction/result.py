@@ -7,7 +7,10 @@ from typing import NamedTuple
 
 from ninefold.media.limits import MAX_TEXT_CHARACTERS
 
-_CONTROL_CHARACTERS = re.compile(r"[\x00-\x08\x0e-\x1b\x7f\ud800-\udfff\ufeff\ufffe\uffff]")
+# The first alternative is a terminal colour code, as log files have.
+_CONTROL_CHARACTERS = re.compile(
+    r"\x1b\[[\d;]*m|[\x00-\x08\x0e-\x1b\x7f\ud800-\udfff\ufeff\ufffe\uffff]"
+)
 
 
 class FailureReason(StrEnum):
@@ -21,6 +24,7 @@ class FailureReason(StrEnum):
     TIMEOUT = "extraction exceeded the time limit"
     MEMORY = "extraction exceeded the memory limit"
     CRASH = "the extraction process crashed"
+    MISSING = "the file is missing from the media directory"
 
 
 class ExtractionError(Exception):
