@@ -1,0 +1,128 @@
+"""Turns one mail message into a message item and a file item for each attachment."""
+
+import hashlib
+import mimetypes
+from collections.abc import Iterator
+from dataclasses import dataclass, field, replace
+from email.message import Message
+from email.parser import BytesParser
+from io import BytesIO
+from typing import cast
+
+from ninefold.catalogue.apps import AppId, ItemType
+from ninefold.importers.causes import describe_error
+from ninefold.importers.mail.headers import (
+    UnfoldingPolicy,
+    get_file_name,
+    get_people,
+    get_subject,
+)
+from ninefold.importers.records import FailedRecord, ImportedFile, ImportedItem, Record
+from ninefold.importers.times import parse_time
+from ninefold.media.text import decode_text, html_to_text
+
+_BODY_CONTENT_TYPES = frozenset({"text/plain", "text/html"})
+
+
+@dataclass
+class _MessageParts:
+    """What the walk over a MIME tree collects besides the body text."""
+
+    attachments: list[Message] = field(default_factory=list)
+    html_documents: list[str] = field(default_factory=list)
+
+
+def read_message(name: str, content: bytes | bytearray) -> list[Record]:
+    """Return the items of the RFC 5322 message `content`, or one failure under `name`."""
+    try:
+        return list(_convert_message(content))
+    except Exception as error:  # The email package documents no error type for malformed input.
+        return [FailedRecord(name, describe_error(error))]
+
+
+def _convert_message(content: bytes | bytearray) -> Iterator[ImportedItem]:
+    message = BytesParser(policy=UnfoldingPolicy()).parse(BytesIO(content))
+    if not message.keys():
+        raise ValueError("the message has no headers")
+    parts = _MessageParts()
+    message_item = ImportedItem(
+        external_id=message.get("Message-ID", "").strip("<> ") or _hash_message(content),
+        app_id=AppId.MAIL,
+        type=ItemType.MESSAGE,
+        title=get_subject(message) or "(no subject)",
+        body=_read_text(message, parts),
+        owner=next(get_people(message, "From", "Sender"), None),
+        participants=list(get_people(message, "To", "Cc")),
+        modified_at=parse_time(message.get("Date", "")),
+    )
+    yield message_item
+    for number, part in enumerate(parts.attachments, start=1):
+        if not _is_embedded_image(part, parts.html_documents):
+            yield _convert_attachment(part, number, message_item)
+
+
+def _hash_message(content: bytes | bytearray) -> str:
+    # An mbox gains a blank line after its last message when another is appended.
+    return hashlib.sha256(content.rstrip()).hexdigest()
+
+
+def _read_text(part: Message, parts: _MessageParts) -> str:
+    """Return the text that a reader sees in `part`, and add its attachments to `parts`."""
+    content_type = part.get_content_type()
+    if part.is_multipart():
+        children = cast(list[Message], part.get_payload())
+        texts = [_read_text(child, parts) for child in children]
+        if content_type == "multipart/alternative":
+            # The last alternative is the fullest: the first may only say that it needs HTML.
+            return next(filter(None, reversed(texts)), "")
+        if content_type == "message/rfc822":
+            texts = [*map(get_subject, children), *texts]
+        return "\n\n".join(filter(None, texts))
+    if _is_attachment(part):
+        parts.attachments.append(part)
+        return ""
+    # A multipart whose boundary never appears arrives here as plain text.
+    if content_type not in _BODY_CONTENT_TYPES and part.get_content_maintype() != "multipart":
+        return ""
+    text = decode_text(_decode_payload(part), part.get_content_charset("utf-8"))
+    if content_type == "text/html":
+        parts.html_documents.append(text)
+        return html_to_text(text)
+    return text.strip()
+
+
+def _is_attachment(part: Message) -> bool:
+    return (
+        part.get_content_disposition() == "attachment"
+        or part.get_content_maintype() not in ("text", "multipart")
+        or bool(get_file_name(part))
+    )
+
+
+def _is_embedded_image(part: Message, html_documents: list[str]) -> bool:
+    """Return whether `part` is drawn inside the HTML body, like the logo in a signature."""
+    content_id = part.get("Content-ID", "").strip("<>")
+    return (
+        bool(content_id)
+        and part.get_content_maintype() == "image"
+        and part.get_content_disposition() != "attachment"
+        and any(f"cid:{content_id}" in document for document in html_documents)
+    )
+
+
+def _convert_attachment(part: Message, number: int, message_item: ImportedItem) -> ImportedItem:
+    mime_type = part.get_content_type()
+    default_name = f"Attachment {number}{mimetypes.guess_extension(mime_type) or ''}"
+    file_name = get_file_name(part) or default_name
+    return replace(
+        message_item,
+        external_id=f"{message_item.external_id}/{number}/{file_name}",
+        type=ItemType.FILE,
+        title=file_name,
+        body="",
+        file=ImportedFile(BytesIO(_decode_payload(part)), mime_type),
+    )
+
+
+def _decode_payload(part: Message) -> bytes:
+    return cast(bytes, part.get_payload(decode=True))

@@ -1,0 +1,104 @@
+"""Keeps a source to one importer and one ACL, and applies a change of ACL to its items."""
+
+from collections.abc import Iterator, Sequence
+from uuid import UUID
+
+from sqlalchemy import select, update
+from sqlalchemy.orm import Session
+
+from ninefold.errors import ConflictError
+from ninefold.groups.service import replace_source_group
+from ninefold.importers.conversion import parse_email
+from ninefold.importers.models import ImportSettings, ManifestEntry
+from ninefold.importers.records import PrivateGroup
+from ninefold.items.schemas import Acl
+from ninefold.items.service import replace_acl
+from ninefold.sources.models import Source
+
+_BATCH_SIZE = 500
+
+
+def apply_settings(
+    session: Session, source: Source, importer_name: str, acl: Acl, *, is_replacing_acl: bool
+) -> None:
+    """Store the settings of a first import, or raise ConflictError if they differ. Commits."""
+    key = {"organisation_id": source.organisation_id, "source_id": source.id}
+    settings = session.get(ImportSettings, key)
+    if settings is None:
+        session.add(ImportSettings(**key, importer_name=importer_name, acl=acl.model_dump()))
+    elif settings.importer_name != importer_name:
+        raise ConflictError(
+            f"Source {source.name!r} uses the {settings.importer_name} importer. "
+            f"Choose another --source for {importer_name}."
+        )
+    elif is_replacing_acl:
+        _replace_source_acl(session, source, settings, acl)
+    elif (stored_options := _format_options(Acl(**settings.acl))) != _format_options(acl):
+        raise ConflictError(
+            f"Source {source.name!r} has other ACL options: {stored_options or 'none'}. "
+            "Add --replace-acl to change who can read all of its items."
+        )
+    session.commit()
+
+
+def apply_private_group(session: Session, source: Source, group: PrivateGroup) -> None:
+    """Write the members of `group`, and restrict items imported before it was private. Commits."""
+    replace_source_group(session, source, group.name, filter(None, map(parse_email, group.emails)))
+    for external_ids in _list_ids_with_source_acl(session, source, group.external_id_prefix):
+        replace_acl(session, source, external_ids, Acl(source_groups=[group.name]))
+        session.execute(
+            update(ManifestEntry)
+            .filter_by(organisation_id=source.organisation_id, source_id=source.id)
+            .where(ManifestEntry.external_id.in_(external_ids))
+            .values(has_source_acl=False)
+        )
+        session.commit()
+    session.commit()
+
+
+def revoke_import_grants(session: Session, organisation_id: UUID, email: str) -> None:
+    """Remove `email` from each source's ACL, so an import that still names it is refused."""
+    for settings in session.scalars(
+        select(ImportSettings).filter_by(organisation_id=organisation_id)
+    ):
+        remaining_emails = [other for other in settings.acl["emails"] if other != email]
+        settings.acl = {**settings.acl, "emails": remaining_emails}
+
+
+def _replace_source_acl(
+    session: Session, source: Source, settings: ImportSettings, acl: Acl
+) -> None:
+    # No options match an empty ACL, so after an interruption only --replace-acl is accepted.
+    settings.acl = Acl().model_dump()
+    session.commit()
+    for external_ids in _list_ids_with_source_acl(session, source):
+        replace_acl(session, source, external_ids, acl)
+        session.commit()
+    settings.acl = acl.model_dump()
+
+
+def _list_ids_with_source_acl(
+    session: Session, source: Source, prefix: str = ""
+) -> Iterator[Sequence[str]]:
+    """Yield in batches the external ids that start with `prefix`, from every path of `source`."""
+    statement = (
+        select(ManifestEntry.external_id)
+        .filter_by(organisation_id=source.organisation_id, source_id=source.id, has_source_acl=True)
+        .where(ManifestEntry.external_id.startswith(prefix, autoescape=True))
+        .order_by(ManifestEntry.external_id)
+        .limit(_BATCH_SIZE)
+    )
+    last_id = ""
+    while batch := session.scalars(statement.where(ManifestEntry.external_id > last_id)).all():
+        yield batch
+        last_id = batch[-1]
+
+
+def _format_options(acl: Acl) -> str:
+    """Return the command-line options that give `acl`, in a canonical order."""
+    options = {
+        *(f"--acl-email {email}" for email in acl.emails),
+        *(f"--acl-group {name!r}" for name in acl.directory_groups),
+        *(["--acl-organisation"] if acl.organisation else []),
+    }
+    return " ".join(sorted(options))
