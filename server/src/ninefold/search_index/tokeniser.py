@@ -31,12 +31,13 @@ _UNSPACED_SCRIPT = regex.compile(
 )
 # Marks, and the vowel and final consonant of a decomposed Hangul syllable.
 _CONTINUATION = regex.compile(r"[\p{M}\u1160-\u11ff]")
+_DETACHED_CONTINUATION = regex.compile(
+    f"(?<={_UNSPACED_SCRIPT.pattern}) ({_CONTINUATION.pattern}+)"
+)
 # Letters whose accent Unicode does not decompose.
 _BASE_LETTERS = str.maketrans(
     {"ø": "o", "ł": "l", "đ": "d", "ħ": "h", "\u0131": "i", "æ": "ae", "œ": "oe"}
 )
-# Precedes a continuation, and removes the space that its base character put after itself.
-_WORD_JOINER = "\u2060"
 
 
 def _normalise_code_point(code_point: str) -> str:
@@ -44,11 +45,9 @@ def _normalise_code_point(code_point: str) -> str:
         return " "
     if _ACCENT.match(code_point):
         return ""
-    if not _UNSPACED_SCRIPT.match(code_point):
-        return code_point.translate(_BASE_LETTERS)
-    if _CONTINUATION.match(code_point):
-        return f"{_WORD_JOINER}{code_point} "
-    return f" {code_point} "
+    if _UNSPACED_SCRIPT.match(code_point) and not _CONTINUATION.match(code_point):
+        return f" {code_point} "
+    return code_point.translate(_BASE_LETTERS)
 
 
 def _normalise_character(character: str) -> str:
@@ -73,7 +72,8 @@ _TRANSLATION_TABLE = _TranslationTable()
 
 def normalise_text(text: str) -> str:
     """Return the terms of `text`, separated by one or more spaces."""
-    return text.translate(_TRANSLATION_TABLE).replace(f" {_WORD_JOINER}", "")
+    normalised = text.translate(_TRANSLATION_TABLE)
+    return normalised if normalised.isascii() else _DETACHED_CONTINUATION.sub(r"\1 ", normalised)
 
 
 def tokenise_text(text: str) -> list[str]:
@@ -86,7 +86,7 @@ def is_unspaced_term(term: str) -> bool:
 
 @cache
 def _get_normalised_length(character: str) -> int:
-    return len(normalise_text(f" {character}")) - 1
+    return len(normalise_text(character))
 
 
 def map_spans_to_source(text: str, spans: Sequence[Span]) -> list[Span]:
