@@ -98,7 +98,7 @@ def _format_options(acl: Acl) -> str:
     """Return the command-line options that give `acl`, in a canonical order."""
     options = {
         *(f"--acl-email {email}" for email in acl.emails),
-        *(f"--acl-group {name!r}" for name in acl.directory_groups),
+        *(f"--acl-group {name.casefold()!r}" for name in acl.directory_groups),
         *(["--acl-organisation"] if acl.organisation else []),
     }
     return " ".join(sorted(options))

@@ -8,10 +8,15 @@ from email.utils import parsedate_to_datetime
 
 
 def parse_time(value: str) -> datetime | None:
-    """Return the ISO 8601 or RFC 5322 time in `value`, or None if it holds neither."""
-    for parse in (datetime.fromisoformat, parsedate_to_datetime):
+    """Parse a date that starts with its year or names its month. Others may be ambiguous."""
+    attempts = (
+        (datetime.fromisoformat, value.strip().replace("/", "-")),
+        (parsedate_to_datetime, value),
+        (parsedate_to_datetime, f"{value} 00:00"),
+    )
+    for parse, text in attempts:
         with suppress(ValueError, OverflowError):
-            return assume_utc(parse(value.strip())).astimezone(UTC)
+            return assume_utc(parse(text)).astimezone(UTC)
     return None
 
 

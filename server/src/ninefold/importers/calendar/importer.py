@@ -4,8 +4,10 @@ import hashlib
 import re
 from collections import defaultdict
 from collections.abc import Iterator
+from datetime import UTC, tzinfo
 from functools import partial
 from typing import BinaryIO
+from zoneinfo import ZoneInfo
 
 from icalendar import Component
 
@@ -21,11 +23,13 @@ from ninefold.importers.records import (
 )
 from ninefold.importers.tree import TreeFile, walk_tree
 from ninefold.media.text import decode_text
+from ninefold.schemas import validate_time_zone
 
 _SUFFIXES = frozenset({".ics", ".ical", ".icalendar"})
 _EVENT_START = re.compile(r"^(?=BEGIN:VEVENT)", re.IGNORECASE | re.MULTILINE)
 _EVENT_END = re.compile(r"^END:VEVENT", re.IGNORECASE | re.MULTILINE)
 _CALENDAR_END = re.compile(r"^END:VCALENDAR", re.IGNORECASE | re.MULTILINE)
+_TIME_ZONE_NAME = re.compile(r"^X-WR-TIMEZONE:(\S+)", re.MULTILINE)
 _LINE_FOLD = re.compile(rb"\r?\n[ \t]")
 _PRIVATE_CAUSE = "private event, and the ACL is not a single --acl-email"
 
@@ -53,8 +57,18 @@ def _read_calendar(file_name: str, options: ReadOptions, stream: BinaryIO) -> It
             events_by_id[_get_external_id(event)].append(event)
         except ValueError as error:
             yield FailedRecord(f"{file_name}, event {number}", describe_error(error))
+    zone = _get_time_zone(text)
     for external_id, events in events_by_id.items():
-        yield _read_series(f"{file_name}, UID {external_id}", external_id, events, options)
+        yield _read_series(f"{file_name}, UID {external_id}", external_id, events, zone, options)
+
+
+def _get_time_zone(calendar_text: str) -> tzinfo:
+    """Return the zone in which to show UTC times, which Google Calendar exports for most events."""
+    match = _TIME_ZONE_NAME.search(calendar_text)
+    try:
+        return ZoneInfo(validate_time_zone(match[1])) if match else UTC
+    except ValueError:
+        return UTC
 
 
 def _parse_event(event_text: str) -> Component:
@@ -69,7 +83,7 @@ def _get_external_id(event: Component) -> str:
 
 
 def _read_series(
-    name: str, external_id: str, events: list[Component], options: ReadOptions
+    name: str, external_id: str, events: list[Component], zone: tzinfo, options: ReadOptions
 ) -> Record:
     if not options.has_single_reader:
         is_series_private = any(
@@ -79,7 +93,7 @@ def _read_series(
         if is_series_private or not events:
             return ExcludedRecord(name, _PRIVATE_CAUSE, external_id)
     try:
-        return convert_series(external_id, events, options.calendar_app_id)
+        return convert_series(external_id, events, zone, options.calendar_app_id)
     except (ValueError, OverflowError) as error:
         return FailedRecord(name, describe_error(error), external_id)
 

@@ -3,7 +3,7 @@
 import html
 import re
 from collections.abc import Iterator
-from datetime import date, datetime, timedelta
+from datetime import date, datetime, timedelta, tzinfo
 from typing import Any
 
 from icalendar import Component, vCalAddress, vDDDTypes, vRecur
@@ -17,16 +17,18 @@ _HTML_TAG = re.compile(r"</[a-z]+\d?>|<br\s*/?>", re.IGNORECASE)
 _UNIT_BY_FREQUENCY = {"DAILY": "day", "WEEKLY": "week", "MONTHLY": "month", "YEARLY": "year"}
 
 
-def convert_series(external_id: str, events: list[Component], app_id: AppId) -> ImportedItem:
+def convert_series(
+    external_id: str, events: list[Component], zone: tzinfo, app_id: AppId
+) -> ImportedItem:
     """Describe the main event, followed by what each edited occurrence changes."""
     main_event, *occurrences = sorted(events, key=_get_sort_key)
     title = get_text(main_event, "SUMMARY")
     details = _list_details(main_event)
-    sections = [[_describe_schedule(main_event), *details]]
+    sections = [[_describe_schedule(main_event, zone), *details]]
     for occurrence in occurrences:
         texts = [get_text(occurrence, "SUMMARY"), *_list_details(occurrence)]
         changes = [text for text in texts if text not in (title, *details)]
-        sections.append([_describe_schedule(occurrence), *changes])
+        sections.append([_describe_schedule(occurrence, zone), *changes])
     return ImportedItem(
         external_id=external_id,
         app_id=app_id,
@@ -61,6 +63,13 @@ def _get_date(event: Component, name: str) -> date | None:
     return value.dt if isinstance(value, vDDDTypes) and isinstance(value.dt, date) else None
 
 
+def _get_local_date(event: Component, name: str, zone: tzinfo) -> date | None:
+    value = _get_date(event, name)
+    if isinstance(value, datetime) and value.tzname() == "UTC":
+        return value.astimezone(zone)
+    return value
+
+
 def _get_modified_time(event: Component) -> datetime | None:
     time = _get_date(event, "LAST-MODIFIED") or _get_date(event, "DTSTAMP")
     return assume_utc(time) if isinstance(time, datetime) else None
@@ -85,15 +94,15 @@ def _list_details(event: Component) -> list[str]:
     return [get_text(event, "LOCATION"), description]
 
 
-def _describe_schedule(event: Component) -> str:
+def _describe_schedule(event: Component, zone: tzinfo) -> str:
     """Return a line such as "Mon 4 January 2027, 09:00 to 09:30 CET · Repeats every week"."""
     status = "Cancelled" if get_text(event, "STATUS").upper() == "CANCELLED" else ""
-    parts = [_describe_period(event), _describe_recurrence(event), status]
+    parts = [_describe_period(event, zone), _describe_recurrence(event), status]
     return " · ".join(filter(None, parts))
 
 
-def _describe_period(event: Component) -> str:
-    start, end = _get_date(event, "DTSTART"), _get_date(event, "DTEND")
+def _describe_period(event: Component, zone: tzinfo) -> str:
+    start, end = _get_local_date(event, "DTSTART", zone), _get_local_date(event, "DTEND", zone)
     if start is None:
         return ""
     if not isinstance(start, datetime):

@@ -7,6 +7,8 @@ from functools import partial
 from typing import BinaryIO
 from xml.sax.saxutils import unescape
 
+from rich.emoji import Emoji
+
 from ninefold.catalogue.apps import AppId, ItemType
 from ninefold.importers.causes import describe_error
 from ninefold.importers.chat.schemas import Message, Profile, read_json_array
@@ -67,7 +69,8 @@ def _build_body(message: Message, workspace: Workspace) -> str:
         attachment_texts = [attachment.pretext, attachment.title, attachment.text]
         texts += attachment_texts if any(attachment_texts) else [attachment.fallback]
     markup = "\n".join(dict.fromkeys(filter(None, texts)))
-    return unescape(_REFERENCE.sub(partial(_render_reference, workspace), markup)).strip()
+    text = _REFERENCE.sub(partial(_render_reference, workspace), markup)
+    return Emoji.replace(unescape(text)).strip()
 
 
 def _render_reference(workspace: Workspace, match: re.Match[str]) -> str:

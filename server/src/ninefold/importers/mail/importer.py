@@ -23,7 +23,9 @@ _MAILDIR_MESSAGE_DIRECTORIES = ("cur", "new")
 _SNIFFED_BYTE_COUNT = 16_384
 _PREAMBLE = re.compile(rb"(?:\xef\xbb\xbf)?\s*")
 _HEADER_LINE = re.compile(rb"[!-9;-~]+:")
-_MAIL_HEADER = re.compile(rb"^(?:from|received|message-id|subject):", re.IGNORECASE | re.MULTILINE)
+_MAIL_HEADER = re.compile(
+    rb"^(?:from|to|received|message-id|subject|content-type):", re.IGNORECASE | re.MULTILINE
+)
 # "From sender date", where some programs leave out the date or both.
 _MBOX_SEPARATOR = re.compile(rb"From (?:\S*\s*$|.*\d:\d\d)")
 _ESCAPED_SEPARATOR = re.compile(rb">+From ")
@@ -60,8 +62,6 @@ def _read_mail_file(file: TreeFile, root: Path, stream: BinaryIO) -> Iterator[Re
         yield from read_message(file.name, stream.read())
     elif not _is_expected_to_be_mail(file.path, root):
         yield ExcludedRecord(file.name, "not a mail message or an mbox")
-    elif _HEADER_LINE.match(content_head):
-        yield from read_message(file.name, stream.read())
     elif content_head:
         yield FailedRecord(file.name, "not a mail message or an mbox")
 

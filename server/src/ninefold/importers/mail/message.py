@@ -2,10 +2,11 @@
 
 import hashlib
 import mimetypes
+from base64 import b64decode
 from collections.abc import Iterator
 from dataclasses import dataclass, field, replace
 from email.message import Message
-from email.parser import BytesParser
+from email.parser import BytesFeedParser
 from io import BytesIO
 from typing import cast
 
@@ -22,6 +23,7 @@ from ninefold.importers.times import parse_time
 from ninefold.media.text import decode_text, html_to_text
 
 _BODY_CONTENT_TYPES = frozenset({"text/plain", "text/html"})
+_PARSER_CHUNK_SIZE = 65_536
 
 
 @dataclass
@@ -41,7 +43,7 @@ def read_message(name: str, content: bytes | bytearray) -> list[Record]:
 
 
 def _convert_message(content: bytes | bytearray) -> Iterator[ImportedItem]:
-    message = BytesParser(policy=UnfoldingPolicy()).parse(BytesIO(content))
+    message = _parse_message(content)
     if not message.keys():
         raise ValueError("the message has no headers")
     parts = _MessageParts()
@@ -61,6 +63,14 @@ def _convert_message(content: bytes | bytearray) -> Iterator[ImportedItem]:
             yield _convert_attachment(part, number, message_item)
 
 
+def _parse_message(content: bytes | bytearray) -> Message:
+    # Fed at once, the parser would buffer the message at four bytes a character.
+    parser = BytesFeedParser(policy=UnfoldingPolicy())
+    for offset in range(0, len(content), _PARSER_CHUNK_SIZE):
+        parser.feed(content[offset : offset + _PARSER_CHUNK_SIZE])
+    return parser.close()
+
+
 def _hash_message(content: bytes | bytearray) -> str:
     # An mbox gains a blank line after its last message when another is appended.
     return hashlib.sha256(content.rstrip()).hexdigest()
@@ -70,7 +80,7 @@ def _read_text(part: Message, parts: _MessageParts) -> str:
     """Return the text that a reader sees in `part`, and add its attachments to `parts`."""
     content_type = part.get_content_type()
     if part.is_multipart():
-        children = cast(list[Message], part.get_payload())
+        children = _list_children(part)
         texts = [_read_text(child, parts) for child in children]
         if content_type == "multipart/alternative":
             # The last alternative is the fullest: the first may only say that it needs HTML.
@@ -89,6 +99,15 @@ def _read_text(part: Message, parts: _MessageParts) -> str:
         parts.html_documents.append(text)
         return html_to_text(text)
     return text.strip()
+
+
+def _list_children(part: Message) -> list[Message]:
+    children = cast(list[Message], part.get_payload())
+    is_base64 = part.get("Content-Transfer-Encoding", "").lower() == "base64"
+    if is_base64 and part.get_content_type() == "message/rfc822":
+        # RFC 2046 forbids encoding an attached message, so the parser has left it encoded.
+        return [_parse_message(b64decode(_decode_payload(child) + b"==")) for child in children]
+    return children
 
 
 def _is_attachment(part: Message) -> bool:

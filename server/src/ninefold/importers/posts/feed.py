@@ -33,7 +33,8 @@ def read_feed(file_name: str, base_url: str | None, content: bytes) -> Iterator[
     if isinstance(syntax_error, SAXException):
         yield FailedRecord(file_name, f"entries may be missing: {syntax_error.getMessage()}")
     for entry in document.entries:
-        yield _convert_entry(file_name, base_url, entry, document.feed)
+        # A plain dict has none of feedparser's deprecated key aliases.
+        yield _convert_entry(file_name, base_url, dict(entry), document.feed)
 
 
 def _convert_entry(
@@ -82,10 +83,8 @@ def _is_draft(entry: FeedElement) -> bool:
 
 
 def _get_time(entry: FeedElement) -> datetime | None:
-    for key in ("updated_parsed", "published_parsed"):
-        if entry.get(key):
-            return datetime.fromtimestamp(timegm(entry[key]), UTC)
-    return None
+    time = entry.get("updated_parsed") or entry.get("published_parsed")
+    return datetime.fromtimestamp(timegm(time), UTC) if time else None
 
 
 def _get_comment_count(entry: FeedElement) -> int | None:

@@ -61,21 +61,24 @@ class FrontMatter:
         return next(filter(None, (parse_time(self.get_text(key)) for key in keys)), None)
 
 
-def split_front_matter(page: str) -> tuple[FrontMatter, str]:
+def split_front_matter(page: str, file_name: str) -> tuple[FrontMatter, str]:
     """Return the front matter of `page`, which may be empty, and the text after it."""
+    # Jekyll and Hugo take the default date from a name such as 2027-01-05-travel.md.
+    date_match = re.match(r"\d{4}-\d\d-\d\d(?=-)", file_name)
+    defaults = {"date": date_match[0]} if date_match else {}
     page = "\n".join(page.splitlines())
     match = _FRONT_MATTER.match(page)
     if match is None:
-        return FrontMatter({}), page
+        return FrontMatter(defaults), page
     try:
         fields = _parse_fields(match["fence"], match["fields"])
     except (yaml.YAMLError, tomllib.TOMLDecodeError) as error:
         return FrontMatter({}, describe_error(error)), ""
     if not isinstance(fields, dict):
         # Text between two horizontal rules.
-        return FrontMatter({}), page
+        return FrontMatter(defaults), page
     normalised_fields = {re.sub("[-_]", "", key).lower(): value for key, value in fields.items()}
-    return FrontMatter(normalised_fields), page[match.end() :]
+    return FrontMatter(defaults | normalised_fields), page[match.end() :]
 
 
 def _parse_fields(fence: str, fields: str) -> Any:

@@ -18,7 +18,7 @@ PAGE_SUFFIXES = _MARKDOWN_SUFFIXES | {".html", ".htm"}
 
 
 def read_page(file: TreeFile, base_url: str | None, stream: BinaryIO) -> Iterator[Record]:
-    front_matter, markup = split_front_matter(decode_text(stream.read()))
+    front_matter, markup = split_front_matter(decode_text(stream.read()), file.path.name)
     if exclusion_cause := front_matter.get_exclusion_cause():
         yield ExcludedRecord(file.name, exclusion_cause, str(file.path))
         return
