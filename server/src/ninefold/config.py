@@ -1,11 +1,12 @@
 """Settings, read from the environment. Each command loads only the class that it needs."""
 
+import json
 from pathlib import Path
-from typing import TypeVar
+from typing import Annotated, TypeVar
 from urllib.parse import urlsplit
 
 from pydantic import Field, SecretStr, ValidationError, field_validator
-from pydantic_settings import BaseSettings, SettingsConfigDict
+from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 from sqlalchemy import make_url
 from sqlalchemy.exc import ArgumentError
 
@@ -47,7 +48,7 @@ class Config(MediaConfig):
     secret_key: SecretStr = Field(validation_alias="NINEFOLD_SECRET_KEY")
     # The base of the single sign-on callback URL. Without it, the request's own host is used.
     public_url: str | None = Field(None, validation_alias="NINEFOLD_PUBLIC_URL")
-    sso_redirect_uris: list[str] = Field(
+    sso_redirect_uris: Annotated[list[str], NoDecode] = Field(
         ["ninefold://auth/sso"], validation_alias="NINEFOLD_SSO_REDIRECT_URIS"
     )
     database_pool_size: int = Field(8, ge=1, le=32, validation_alias="NINEFOLD_DATABASE_POOL_SIZE")
@@ -72,6 +73,14 @@ class Config(MediaConfig):
         if parts.scheme not in ("http", "https") or not parts.hostname:
             raise ValueError("must have the form https://HOST")
         return public_url.rstrip("/")
+
+    @field_validator("sso_redirect_uris", mode="before")
+    @classmethod
+    def parse_redirect_uris(cls, value: object) -> object:
+        try:
+            return json.loads(value) if isinstance(value, str) else value
+        except ValueError:
+            raise ValueError('must be a JSON array, such as ["ninefold://auth/sso"]') from None
 
 
 ConfigT = TypeVar("ConfigT", bound=DatabaseConfig)

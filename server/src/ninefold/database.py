@@ -1,6 +1,5 @@
 """The model base class, the engine, and the transaction that each request runs in."""
 
-import asyncio
 from collections.abc import AsyncIterator, Callable, Iterator
 from contextlib import asynccontextmanager, contextmanager
 from datetime import datetime
@@ -24,9 +23,10 @@ from sqlalchemy import (
 )
 from sqlalchemy.orm import DeclarativeBase, Session
 
+from ninefold.admission import AdmissionLimit
 from ninefold.cancellation import cancel_on_disconnect
 from ninefold.config import Config
-from ninefold.errors import NinefoldError, ServiceUnavailableError
+from ninefold.errors import NinefoldError
 
 P = ParamSpec("P")
 T = TypeVar("T")
@@ -97,21 +97,15 @@ class RequestSessions:
 
     def __init__(self, engine: Engine, config: Config) -> None:
         self._engine = engine
-        self._semaphore = asyncio.Semaphore(config.database_pool_size)
-        self._queue_timeout_seconds = config.queue_timeout_seconds
+        self._limit = AdmissionLimit(config.database_pool_size, config.queue_timeout_seconds)
 
     @asynccontextmanager
     async def begin_transaction(self) -> AsyncIterator[Session]:
-        try:
-            async with asyncio.timeout(self._queue_timeout_seconds):
-                await self._semaphore.acquire()
-        except TimeoutError:
-            raise ServiceUnavailableError("The server is busy.", code="overloaded") from None
-        try:
-            async with contextmanager_in_threadpool(self._open_session()) as session:
-                yield session
-        finally:
-            self._semaphore.release()
+        async with (
+            self._limit.admit_request(),
+            contextmanager_in_threadpool(self._open_session()) as session,
+        ):
+            yield session
 
     async def run_transaction(
         self, function: Callable[Concatenate[Session, P], T], *args: P.args, **kwargs: P.kwargs

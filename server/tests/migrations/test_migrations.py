@@ -24,7 +24,7 @@ def test_downgrade_to_base_drops_every_table(engine):
 
 
 def test_upgrade_refuses_a_database_that_is_not_utf8():
-    with create_temporary_database(encoding="SQL_ASCII") as database_url:
+    with create_temporary_database("ENCODING 'SQL_ASCII' LOCALE 'C'") as database_url:
         engine = create_database_engine(database_url)
         with pytest.raises(ConfigurationError, match="SQL_ASCII"):
             upgrade_database(engine)

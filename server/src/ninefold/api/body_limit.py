@@ -13,7 +13,7 @@ BODY_LIMITS_BY_PATH_PREFIX = {
     "/ingest/items": 32 * MEBIBYTE,
     "/ingest/groups/": 32 * MEBIBYTE,
     # A file of 100 MiB, its item and the multipart framing. The route checks the file itself.
-    "/ingest/files": 102 * MEBIBYTE,
+    "/ingest/files": 101 * MEBIBYTE,
 }
 
 
