@@ -10,6 +10,8 @@ from ninefold.logs import LOGGING_CONFIG
 # Longer than the idle timeout of common proxies, so that they never reuse a closing connection.
 KEEP_ALIVE_TIMEOUT_SECONDS = 75
 SHUTDOWN_TIMEOUT_SECONDS = 30
+# With uvicorn's default of 5 seconds, a busy machine's processes are killed while they start.
+HEALTH_CHECK_TIMEOUT_SECONDS = 60
 
 
 def serve_api(
@@ -33,4 +35,5 @@ def serve_api(
         server_header=False,
         timeout_keep_alive=KEEP_ALIVE_TIMEOUT_SECONDS,
         timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
+        timeout_worker_healthcheck=HEALTH_CHECK_TIMEOUT_SECONDS,
     )
