@@ -5,3 +5,4 @@ export const PASSWORD_LENGTH = { min: 12, max: 256 };
 export const SAVED_SEARCH_NAME_LENGTH = { min: 1, max: 60 };
 
 export const MAX_SAVED_SEARCH_COUNT = 50;
+export const MAX_FILTER_CONTACT_COUNT = 50;

@@ -35,14 +35,17 @@ export function AccountScreen(): ReactElement {
           details={{
             Organisation: organisation?.name,
             Role: role && ROLE_LABELS[role],
+            "Signs in with": user.hasPassword ? null : "Single sign-on",
             Server: formatServerUrl(serverUrl),
           }}
         />
         <RowGroup title="Security">
-          <PreferenceLink
-            label="Change password"
-            onPress={() => navigation.navigate("ChangePassword")}
-          />
+          {user.hasPassword && (
+            <PreferenceLink
+              label="Change password"
+              onPress={() => navigation.navigate("ChangePassword")}
+            />
+          )}
           <SignOutControl>
             {(action) => <PreferenceAction {...action} isDestructive />}
           </SignOutControl>

@@ -20,20 +20,21 @@ const LONGEST_NAME_WIDTH = 96;
 const TILE_HEIGHT = 120;
 const SKELETON_INDEXES = [0, 1, 2];
 
-/** The width of a tile in the densest grid whose tiles still fit their names. */
-export function getTileWidth(windowWidth: number, fontScale: number): number {
-  const availableWidth = windowWidth - 2 * spacing.lg + spacing.sm;
+/** The width that the columns share. Each column includes one gap. */
+function getGridWidth(windowWidth: number): number {
+  return windowWidth - 2 * spacing.lg + spacing.sm;
+}
+
+/** The largest number of columns at which tiles still fit their names. */
+export function getColumnCount(windowWidth: number, fontScale: number): number {
   const minColumnWidth = LONGEST_NAME_WIDTH * fontScale + 2 * spacing.xs + spacing.sm;
-  const columnCount = Math.max(
-    1,
-    Math.min(MAX_COLUMN_COUNT, Math.floor(availableWidth / minColumnWidth)),
-  );
-  return Math.floor(availableWidth / columnCount) - spacing.sm;
+  const fittingCount = Math.floor(getGridWidth(windowWidth) / minColumnWidth);
+  return Math.max(1, Math.min(MAX_COLUMN_COUNT, fittingCount));
 }
 
 function useTileWidth(): number {
   const { width, fontScale } = useWindowDimensions();
-  return getTileWidth(width, fontScale);
+  return Math.floor(getGridWidth(width) / getColumnCount(width, fontScale)) - spacing.sm;
 }
 
 type AppGridProps = { apps: SuiteApp[]; onOpenApp: (app: SuiteApp) => void };

@@ -27,7 +27,7 @@ export function InstallSheet({
 }: InstallSheetProps): ReactElement {
   const insets = useSafeAreaInsets();
   // Cancelling iOS's "Open in" prompt also leads here, so the title does not claim a missing app.
-  const title = app.deepLinkScheme ? `Couldn't open ${app.name}` : `Open ${app.name}`;
+  const title = app.launchUrl ? `Couldn't open ${app.name}` : `Open ${app.name}`;
   useAnnouncement(title);
 
   return (

@@ -8,6 +8,7 @@ import { RowGroup } from "@/components/molecules/row-group";
 import { RowListSkeleton } from "@/components/molecules/row-skeleton";
 import { SearchField } from "@/components/molecules/search-field";
 import { SheetForm } from "@/components/organisms/sheet-form";
+import { MAX_FILTER_CONTACT_COUNT } from "@/constants/limits";
 import { useContactPicker } from "@/hooks/use-contact-picker";
 import { formatPeopleCount } from "@/lib/format/people";
 import type { Contact } from "@/lib/types";
@@ -43,14 +44,18 @@ export function PeopleForm({ onClose }: PeopleFormProps): ReactElement {
         <SearchField label="Name or email" value={picker.text} onChangeText={picker.setText} />
       }
       footer={
-        <Button
-          label={
-            selectedContacts.length > 0
-              ? `Filter by ${formatPeopleCount(selectedContacts.length)}`
-              : "Show everyone"
-          }
-          onPress={handleApply}
-        />
+        selectedContacts.length > MAX_FILTER_CONTACT_COUNT ? (
+          <Banner message={`Choose ${MAX_FILTER_CONTACT_COUNT} people or fewer.`} />
+        ) : (
+          <Button
+            label={
+              selectedContacts.length > 0
+                ? `Filter by ${formatPeopleCount(selectedContacts.length)}`
+                : "Show everyone"
+            }
+            onPress={handleApply}
+          />
+        )
       }
       onClose={onClose}
     >

@@ -64,7 +64,7 @@ export function SearchContent(): ReactElement {
           )}
           <SearchResults
             query={state.query}
-            correctedQuery={state.correctedQuery}
+            isCorrected={state.correctedQuery !== null}
             groups={state.groups}
             isUpdating={state.isUpdating}
             onShowMore={showMore}

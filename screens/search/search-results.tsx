@@ -17,9 +17,10 @@ import type { AppId, ResultGroup, SearchItem } from "@/lib/types";
 import { LaunchFallbackSheet } from "@/screens/shared/launch-fallback-sheet";
 
 type SearchResultsProps = {
+  /** The query that the items matched. */
   query: string;
-  /** The query that the server ran instead, when `query` matched nothing. */
-  correctedQuery: string | null;
+  /** Whether `query` is the server's correction of a query that matched nothing. */
+  isCorrected: boolean;
   groups: ResultGroup[];
   /** True while `groups` belongs to the previous search. */
   isUpdating: boolean;
@@ -28,7 +29,7 @@ type SearchResultsProps = {
 
 export function SearchResults({
   query,
-  correctedQuery,
+  isCorrected,
   groups,
   isUpdating,
   onShowMore,
@@ -39,15 +40,14 @@ export function SearchResults({
   const { recordSearch } = useSearchActions();
   const launcher = useLauncher();
   const { openItem } = launcher;
-  const matchedQuery = correctedQuery ?? query;
   const matchCount = groups.reduce((total, group) => total + group.matchCount, 0);
-  useAnnouncement(isUpdating ? null : `${formatResultCount(matchCount)} for ${matchedQuery}`);
+  useAnnouncement(isUpdating ? null : `${formatResultCount(matchCount)} for ${query}`);
 
   function handleOpenItem(item: SearchItem): void {
     Keyboard.dismiss();
     recordSearch();
     if (item.previewable)
-      navigation.navigate("Preview", { itemId: item.id, itemType: item.type, query: matchedQuery });
+      navigation.navigate("Preview", { itemId: item.id, itemType: item.type, query });
     else openItem(item);
   }
 
@@ -57,9 +57,9 @@ export function SearchResults({
       opacity={isUpdating ? opacities.pressed : 1}
       style={styles.results}
     >
-      {correctedQuery !== null && (
+      {isCorrected && (
         <AppText color="textSecondary" style={styles.correction}>
-          Showing results for <AppText variant="emphasis">{correctedQuery}</AppText>
+          Showing results for <AppText variant="emphasis">{query}</AppText>
         </AppText>
       )}
       <ResultList

@@ -1,0 +1,50 @@
+import { splitHighlights, splitParagraphs } from "@/lib/format/highlights";
+
+const buildPlain = (text: string) => ({ text, isHighlighted: false });
+const buildMatch = (text: string) => ({ text, isHighlighted: true });
+
+describe("splitHighlights", () => {
+  it("counts an emoji before a match as one position", () => {
+    expect(splitHighlights("🎉 budget agreed", [{ start: 2, end: 8 }])).toEqual([
+      buildPlain("🎉 "),
+      buildMatch("budget"),
+      buildPlain(" agreed"),
+    ]);
+  });
+
+  it("adds no empty segment around a match that is the whole text", () => {
+    expect(splitHighlights("预算", [{ start: 0, end: 2 }])).toEqual([buildMatch("预算")]);
+  });
+
+  it("repeats no text when highlights overlap", () => {
+    const highlights = [
+      { start: 0, end: 4 },
+      { start: 2, end: 6 },
+    ];
+
+    expect(splitHighlights("budget", highlights)).toEqual([buildMatch("budg"), buildMatch("et")]);
+  });
+
+  it("ignores a highlight past the end of the text", () => {
+    expect(splitHighlights("budget", [{ start: 9, end: 12 }])).toEqual([buildPlain("budget")]);
+  });
+});
+
+describe("splitParagraphs", () => {
+  it.each(["\n\n", "\r\n\r\n", "\n \n\n"])("starts a paragraph after %j", (separator) => {
+    const segments = [buildPlain(`Hello.${separator}The `), buildMatch("budget")];
+
+    expect(splitParagraphs(segments)).toEqual([
+      [buildPlain("Hello.")],
+      [buildPlain("The "), buildMatch("budget")],
+    ]);
+  });
+
+  it("keeps a single line break inside its paragraph", () => {
+    expect(splitParagraphs([buildPlain("One\nTwo")])).toEqual([[buildPlain("One\nTwo")]]);
+  });
+
+  it("returns no paragraph for an empty text", () => {
+    expect(splitParagraphs([])).toEqual([]);
+  });
+});
