@@ -2,7 +2,9 @@
 
 import logging
 import time
+from collections.abc import Iterator
 from concurrent.futures import ThreadPoolExecutor
+from contextlib import contextmanager
 from uuid import UUID
 
 from celery import Celery
@@ -57,6 +59,7 @@ def create_worker_app(config: MediaConfig, engine: Engine) -> Celery:
     job_queue = CeleryJobQueue(config)
 
     @app.task(name=EXTRACTION_TASK, shared=False)
+    @_log_task_failure()
     def extract_file(organisation_id: str, job_id: str) -> None:
         job_key = JobKey(UUID(organisation_id), UUID(job_id))
         if failure_reason := run_extraction_job(engine, storage, job_key):
@@ -64,11 +67,13 @@ def create_worker_app(config: MediaConfig, engine: Engine) -> Celery:
             logger.warning("Extraction failed", extra={"fields": fields})
 
     @app.task(name=REQUEUE_TASK, shared=False)
+    @_log_task_failure()
     def requeue_jobs() -> None:
         if job_count := requeue_stale_jobs(engine, job_queue):
             logger.info("Enqueued stale jobs", extra={"fields": {"jobCount": job_count}})
 
     @app.task(name=CLEANUP_TASK, shared=False)
+    @_log_task_failure()
     def delete_expired_data() -> None:
         with Session(engine) as session:
             delete_expired_records(session)
@@ -82,6 +87,15 @@ def create_worker_app(config: MediaConfig, engine: Engine) -> Celery:
     return app
 
 
+@contextmanager
+def _log_task_failure() -> Iterator[None]:
+    """Celery would log the exception's message, which may quote an item."""
+    try:
+        yield
+    except Exception:
+        logger.exception("Task failed. Beat will schedule it again.")
+
+
 def _create_celery_app(config: MediaConfig) -> Celery:
     app = Celery("ninefold", broker=config.redis_url, set_as_current=False)
     app.conf.update(
@@ -93,6 +107,7 @@ def _create_celery_app(config: MediaConfig) -> Celery:
         broker_connection_retry_on_startup=True,
         broker_connection_max_retries=None,
         broker_channel_error_retry=True,
+        worker_cancel_long_running_tasks_on_connection_loss=True,
         task_ignore_result=True,
         worker_enable_remote_control=False,
     )

@@ -38,8 +38,19 @@ def test_invalid_declared_charset_is_ignored(declared_charset):
     assert decode_text("Genève".encode(), declared_charset) == "Genève"
 
 
-def test_latin_1_label_is_read_as_windows_1252():
-    assert decode_text("€5".encode("cp1252"), "ISO-8859-1") == "€5"
+@pytest.mark.parametrize(
+    ("text", "encoding", "label"),
+    [("€5", "cp1252", "ISO-8859-1"), ("會議", "gbk", "gb2312"), ("髙橋", "cp932", "Shift_JIS")],
+)
+def test_label_is_read_as_its_superset(text, encoding, label):
+    assert decode_text(text.encode(encoding), label) == text
+
+
+@pytest.mark.parametrize("declared_charset", ["utf-8", None])
+def test_one_invalid_byte_does_not_garble_utf_8(declared_charset):
+    data = b"\xd0 " + "Réunion à Genève".encode()
+
+    assert decode_text(data, declared_charset) == "\ufffd Réunion à Genève"
 
 
 @pytest.mark.parametrize(

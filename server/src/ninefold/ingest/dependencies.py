@@ -1,6 +1,5 @@
 """Source-key authentication and admission control for the push API."""
 
-import asyncio
 from collections.abc import AsyncIterator, Callable, Coroutine
 from contextlib import asynccontextmanager
 from typing import Annotated, Any
@@ -11,8 +10,9 @@ from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from sqlalchemy.orm import Session
 from starlette.exceptions import HTTPException
 
+from ninefold.admission import AdmissionLimit
 from ninefold.database import DatabaseSession, RequestSessions, set_statement_timeout
-from ninefold.errors import ServiceUnavailableError, UnauthenticatedError
+from ninefold.errors import UnauthenticatedError
 from ninefold.media.storage import StorageError
 from ninefold.sources.lock import lock_content
 from ninefold.sources.models import Source
@@ -49,22 +49,16 @@ class SourceKeyRoute(APIRoute):
 
 
 @asynccontextmanager
-async def create_write_semaphore(app: FastAPI) -> AsyncIterator[None]:
-    app.state.write_semaphore = asyncio.Semaphore(MAX_CONCURRENT_WRITES)
+async def create_write_limit(app: FastAPI) -> AsyncIterator[None]:
+    app.state.write_limit = AdmissionLimit(MAX_CONCURRENT_WRITES, WRITE_QUEUE_TIMEOUT_SECONDS)
     yield
 
 
 async def limit_concurrent_writes(request: Request) -> AsyncIterator[None]:
     """Queue writers here. Waiting for `lock_content`, they would take searches' connections."""
-    semaphore: asyncio.Semaphore = request.app.state.write_semaphore
-    try:
-        await asyncio.wait_for(semaphore.acquire(), WRITE_QUEUE_TIMEOUT_SECONDS)
-    except TimeoutError:
-        raise ServiceUnavailableError("Too many writes are queued.", code="overloaded") from None
-    try:
+    write_limit: AdmissionLimit = request.app.state.write_limit
+    async with write_limit.admit_request():
         yield
-    finally:
-        semaphore.release()
 
 
 def get_authenticated_source(

@@ -14,7 +14,7 @@ from ninefold.groups.service import replace_source_group
 from ninefold.ingest.dependencies import (
     AuthenticatedSource,
     SourceKeyRoute,
-    create_write_semaphore,
+    create_write_limit,
     limit_concurrent_writes,
 )
 from ninefold.ingest.schemas import (
@@ -34,7 +34,7 @@ router = APIRouter(
     prefix="/ingest",
     tags=["ingest"],
     route_class=SourceKeyRoute,
-    lifespan=create_write_semaphore,
+    lifespan=create_write_limit,
     dependencies=[Depends(limit_concurrent_writes, scope="function")],
 )
 

@@ -1,10 +1,9 @@
 """Conversions of bytes, HTML and Markdown to plain text, shared by extractors and importers."""
 
-import codecs
 import re
-from contextlib import suppress
 
 import chardet
+import webencodings
 from markdown_it import MarkdownIt
 from mdit_py_plugins.front_matter import front_matter_plugin
 from selectolax.lexbor import LexborHTMLParser
@@ -30,15 +29,19 @@ _SEPARATORS_BY_SELECTOR = {
 
 
 def decode_text(data: bytes, declared_charset: str | None = None) -> str:
-    """Decode `data` as `declared_charset` if that is valid for it, or else as detected.
+    """Decode `data` by its byte order mark, `declared_charset` or UTF-8, or else as detected.
 
-    Detection honours a byte order mark and HTML's `<meta charset>`. Binary data gives "".
+    A few invalid bytes do not disqualify an encoding, since detection would garble the rest.
+    Detection honours HTML's `<meta charset>`. Binary data gives an empty string.
     """
-    if declared_charset:
-        with suppress(LookupError, ValueError):
-            codec_name = codecs.lookup(declared_charset).name
-            # Mail clients and browsers read a Latin-1 label as its superset Windows-1252.
-            return data.decode("cp1252" if codec_name == "iso8859-1" else codec_name)
+    label = (declared_charset or "").lower()
+    # Labels resolve as in browsers, such as GB2312 to GBK. ASCII says nothing of 8-bit bytes.
+    declared_encoding = None if "ascii" in label else webencodings.lookup(label)
+    text, _ = webencodings.decode(data, declared_encoding or webencodings.UTF8)
+    invalid_count = text.count("\ufffd")
+    non_ascii_count = len(text) - len(text.encode("ascii", errors="ignore"))
+    if invalid_count < non_ascii_count / 2 or (declared_encoding and not invalid_count):
+        return text
     encoding = chardet.detect(
         data,
         encoding_era=chardet.EncodingEra.MODERN_WEB,
