@@ -33,6 +33,13 @@ def test_sender_is_the_owner_and_recipients_are_participants(import_message):
     assert list_contact_names(item) == ["Pat Quinn", "Lee, Kim", "sam@example.com"]
 
 
+@pytest.mark.parametrize("name", ["Quinn, Pat", "pat@partner.example"])
+def test_sender_with_an_unquoted_name_keeps_their_address(import_message, name):
+    [item] = import_message(f"From: {name} <pat@partner.example>\n\nFigures")
+
+    assert item.contacts[0]["email"] == "pat@partner.example"
+
+
 def test_bcc_recipient_is_not_a_participant(import_message):
     [item] = import_message(build_message(Bcc="Blind Copy <blind@example.com>"))
 

@@ -37,7 +37,7 @@ def convert_item(
         app_id=item.app_id,
         type=item.type,
         title=_fit_line(item.title, MAX_TITLE_LENGTH),
-        body=item.body.replace("\r\n", "\n"),
+        body=normalise_line_breaks(item.body),
         owner=_convert_person(item.owner) or default_owner,
         participants=_convert_participants(item.participants),
         modified_at=file_time if is_in_future else modified_at,
@@ -52,6 +52,10 @@ def convert_external_id(external_id: str) -> str:
     if len(external_id) <= _MAX_UNHASHED_ID_LENGTH and external_id.isprintable():
         return external_id
     return hashlib.sha256(external_id.encode(errors="surrogatepass")).hexdigest()
+
+
+def normalise_line_breaks(text: str) -> str:
+    return text.replace("\r\n", "\n").replace("\r", "\n")
 
 
 def parse_email(value: str) -> str | None:

@@ -13,6 +13,7 @@ from icalendar import Component
 
 from ninefold.importers.calendar.series import convert_series, get_text
 from ninefold.importers.causes import describe_error
+from ninefold.importers.conversion import normalise_line_breaks
 from ninefold.importers.records import (
     ExcludedRecord,
     FailedRecord,
@@ -47,7 +48,7 @@ def list_calendar_inputs(options: ReadOptions) -> Iterator[ImportInput | Skipped
 def _read_calendar(file_name: str, options: ReadOptions, stream: BinaryIO) -> Iterator[Record]:
     """Parse each event alone, so that a malformed one does not fail the whole calendar."""
     # Lines are folded by bytes, also inside a character, so they are joined before decoding.
-    text = decode_text(_LINE_FOLD.sub(b"", stream.read()), "utf-8-sig")
+    text = normalise_line_breaks(decode_text(_LINE_FOLD.sub(b"", stream.read())))
     if text.strip() and not _CALENDAR_END.search(text):
         yield FailedRecord(file_name, "not a complete iCalendar file: END:VCALENDAR is missing")
     events_by_id: dict[str, list[Component]] = defaultdict(list)

@@ -16,6 +16,7 @@ from ninefold.importers.mail.headers import (
     UnfoldingPolicy,
     get_file_name,
     get_people,
+    get_sender,
     get_subject,
 )
 from ninefold.importers.records import FailedRecord, ImportedFile, ImportedItem, Record
@@ -53,7 +54,7 @@ def _convert_message(content: bytes | bytearray) -> Iterator[ImportedItem]:
         type=ItemType.MESSAGE,
         title=get_subject(message) or "(no subject)",
         body=_read_text(message, parts),
-        owner=next(get_people(message, "From", "Sender"), None),
+        owner=get_sender(message),
         participants=list(get_people(message, "To", "Cc")),
         modified_at=parse_time(message.get("Date", "")),
     )
@@ -94,7 +95,7 @@ def _read_text(part: Message, parts: _MessageParts) -> str:
     # A multipart whose boundary never appears arrives here as plain text.
     if content_type not in _BODY_CONTENT_TYPES and part.get_content_maintype() != "multipart":
         return ""
-    text = decode_text(_decode_payload(part), part.get_content_charset("utf-8"))
+    text = decode_text(_decode_payload(part), part.get_content_charset())
     if content_type == "text/html":
         parts.html_documents.append(text)
         return html_to_text(text)

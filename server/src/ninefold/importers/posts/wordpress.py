@@ -50,7 +50,7 @@ def read_wordpress_export(file_name: str, content: bytes) -> Iterator[Record]:
 
 def _parse_elements(content: bytes) -> Iterator[Element]:
     """Yield each element once it is complete, so the posts before a syntax error are imported."""
-    document = _CONTROL_CHARACTERS.sub("", decode_text(content, "utf-8-sig")).lstrip()
+    document = _CONTROL_CHARACTERS.sub("", decode_text(content)).lstrip()
     for _, element in iterparse(BytesIO(document.encode()), ["end"], XMLParser(encoding="utf-8")):
         yield element
 
