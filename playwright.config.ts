@@ -1,4 +1,4 @@
-import { defineConfig } from "@playwright/test";
+import { defineConfig, type Config } from "@playwright/test";
 
 import { POETRY_RUN_COMMAND } from "./dev/scripts/poetry";
 import { REPOSITORY_DIRECTORY } from "./dev/scripts/server-environment";
@@ -12,10 +12,12 @@ import {
   SERVER_ENVIRONMENT,
 } from "./e2e/support/environment";
 
+type ProcessConfig = Extract<Config["webServer"], { command: string }>;
+
 const PREVIEW_DIRECTORY = process.env.E2E_PREVIEW_DIRECTORY || "dev/dist";
 const DEV_SERVER_COMMAND = `${POETRY_RUN_COMMAND} python -m dev.server`;
 
-const processes = [
+const processes: ProcessConfig[] = [
   {
     name: "Preview",
     command: `npx sirv ${PREVIEW_DIRECTORY} --single --quiet --host 127.0.0.1 --port ${PREVIEW_PORT}`,
@@ -38,11 +40,15 @@ const processes = [
       `${DEV_SERVER_COMMAND} serve --job-queue celery --port ${API_PORT} --preview-url ${PREVIEW_URL}`,
     ].join(" && "),
     url: `${API_URL}/health`,
+    // Tests cause refusals on purpose, which the server logs as warnings.
+    env: { NINEFOLD_DEV_LOG_LEVEL: "error" },
   },
   {
     name: "Worker",
     command: `${POETRY_RUN_COMMAND} ninefold worker --concurrency 1`,
     wait: { stderr: /Worker started/ },
+    // CI runs as root, and this worker reads only the tests' own files.
+    env: { PYTHONWARNINGS: "ignore:You're running the worker with superuser privileges" },
   },
 ];
 
@@ -67,7 +73,7 @@ export default defineConfig({
   webServer: processes.map((processConfig) => ({
     ...processConfig,
     cwd: REPOSITORY_DIRECTORY,
-    env: SERVER_ENVIRONMENT,
+    env: { ...SERVER_ENVIRONMENT, ...processConfig.env },
     timeout: 180_000,
   })),
 });

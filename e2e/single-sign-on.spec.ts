@@ -44,3 +44,12 @@ test("an email that the provider has not verified is refused with a message", as
 
   await expect(page.getByRole("alert")).toContainText("verified");
 });
+
+test("cancelling at the provider returns to Sign-in with a message", async ({ page }) => {
+  const providerPage = await startSingleSignOn(page, member);
+
+  await getButton(providerPage, "Cancel").click();
+
+  await expect(page.getByRole("alert")).toContainText("cancelled");
+  await expect(getButton(page, "Use single sign-on")).toBeEnabled();
+});

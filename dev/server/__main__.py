@@ -18,6 +18,7 @@ from ninefold.cli.context import open_engine
 from ninefold.cli.main import print_error
 from ninefold.config import Config, DatabaseConfig, MediaConfig, load_config
 from ninefold.errors import NinefoldError
+from ninefold.logs import LOGGING_CONFIG
 from ninefold.main import create_app
 from ninefold.media.storage import MediaStorage
 from ninefold.migrations.runner import upgrade_database
@@ -54,6 +55,7 @@ def serve_api(
     expo_url: Annotated[str | None, typer.Option(help="The exp:// URL that Expo Go opens.")] = None,
     host: str = "127.0.0.1",
     job_queue_name: Annotated[JobQueueName, typer.Option("--job-queue")] = JobQueueName.IN_PROCESS,
+    log_level: Annotated[str, typer.Option(envvar="NINEFOLD_DEV_LOG_LEVEL")] = "warning",
 ) -> None:
     """Serve the API, also to the browser preview and to Expo Go."""
     config = load_config(Config)
@@ -76,7 +78,8 @@ def serve_api(
             allow_headers=["*"],
             expose_headers=["Retry-After"],
         )
-        uvicorn.run(api, host=host, port=port, log_level="warning")
+        log_config = LOGGING_CONFIG | {"loggers": {"ninefold": {"level": log_level.upper()}}}
+        uvicorn.run(api, host=host, port=port, log_config=log_config, access_log=False)
 
 
 @app.command("drop-database")
