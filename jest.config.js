@@ -23,6 +23,9 @@ function createProject(platform) {
     resolver: "react-native-worklets/jest/resolver",
     moduleNameMapper: {
       "^reicon-react-native/icons/(.*)$": "<rootDir>/node_modules/reicon-react-native/icons/$1.js",
+      // Metro follows the "react-native" field to this source. The CommonJS build loses its worklets.
+      "^react-native-gesture-handler/ReanimatedSwipeable$":
+        "react-native-gesture-handler/src/components/ReanimatedSwipeable",
     },
     transform: {
       "/node_modules/.+\\.[jt]sx?$": ["babel-jest", { caller }],

@@ -11,7 +11,6 @@ type Launcher = {
   /** Not null while the sheet with the store and browser options is to be shown. */
   fallback: LaunchFallback | null;
   dismissFallback: () => void;
-  /** Call these two after the sheet has closed: iOS drops a presentation that overlaps another. */
   openStore: (url: string) => Promise<void>;
   openBrowser: (url: string) => Promise<void>;
 };

@@ -1,8 +1,8 @@
 import type { QueryClient } from "@tanstack/react-query";
 
 import { AccountApi } from "@/lib/api/account-api";
-import { createSessionClient, type SessionListeners } from "@/lib/api/session-client";
 import { createQueryClient, createSharedQueries, type SharedQueries } from "@/lib/api/queries";
+import { createSessionClient, type SessionListeners } from "@/lib/api/session-client";
 import type { ServerConnection } from "@/lib/api/transport";
 import type { Services } from "@/lib/services";
 import { createAccountRecords, type AccountRecords } from "@/lib/storage/account-records";

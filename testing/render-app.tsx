@@ -1,7 +1,7 @@
 import { render, screen } from "@testing-library/react-native";
 
 import { createApp } from "@/navigation/create-app";
-import { MEMBER_EMAIL, signIn } from "@/testing/interactions";
+import { MEMBER_EMAIL, openSearch, searchFor, signIn } from "@/testing/interactions";
 import { TestDevice } from "@/testing/test-device";
 import { flushUpdates } from "@/testing/time";
 
@@ -22,4 +22,12 @@ export async function renderSignedInApp(email = MEMBER_EMAIL): Promise<TestDevic
 export async function restartApp(device: TestDevice): Promise<void> {
   screen.unmount();
   await renderApp(device);
+}
+
+/** Signs in and opens Search, with results for `query` if one is given. */
+export async function renderSearch(query?: string): Promise<TestDevice> {
+  const device = await renderSignedInApp();
+  await openSearch();
+  if (query) await searchFor(query);
+  return device;
 }

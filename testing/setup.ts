@@ -1,7 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { format } from "node:util";
 
-// Only native modules are mocked here. Tests reach the app's own modules through `createApp`.
+// Only libraries that need native code are mocked. The app's own modules never are.
 
 jest.mock("@react-native-async-storage/async-storage", () =>
   jest.requireActual("@react-native-async-storage/async-storage/jest/async-storage-mock"),
@@ -15,6 +15,16 @@ jest.mock(
   "react-native-safe-area-context",
   () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
 );
+
+// The shipped mock draws a sheet inside its screen, which is hidden from screen readers meanwhile.
+jest.mock("@gorhom/bottom-sheet", () => {
+  const { Portal, PortalProvider } = jest.requireActual("@gorhom/portal");
+  return {
+    ...jest.requireActual("@gorhom/bottom-sheet/mock"),
+    BottomSheetModal: Portal,
+    BottomSheetModalProvider: PortalProvider,
+  };
+});
 
 jest.mock("expo-crypto", () => {
   const crypto = jest.requireActual("node:crypto");

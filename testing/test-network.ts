@@ -34,6 +34,14 @@ export class TestNetwork {
     });
   }
 
+  /** Lets the server handle the next request to `route`, and then fails it as a network error. */
+  dropNextResponse(route: string): void {
+    this.interceptorsByRoute.set(route, async (forward) => {
+      await forward();
+      throw new Error("Network request failed");
+    });
+  }
+
   /**
    * Lets the server handle the next request to `route`, and holds its response until the returned
    * function is called. The response is delivered even if the app has aborted the request.

@@ -1,3 +1,4 @@
+import { MAX_SAVED_SEARCH_COUNT } from "@/constants/limits";
 import { APPS } from "@/dev/fakes/catalogue";
 import type { FakeItem } from "@/dev/fakes/item";
 import { PEOPLE } from "@/dev/fakes/people";
@@ -9,7 +10,6 @@ import {
 import { buildPreview, containsTerms, searchItems, splitTerms } from "@/dev/fakes/search";
 import { THUMBNAIL_SVG } from "@/dev/fakes/thumbnail";
 import { buildSavedSearch, type UserData } from "@/dev/fakes/user-data";
-import { MAX_SAVED_SEARCH_COUNT } from "@/constants/limits";
 import type { components } from "@/lib/api/schema";
 import type {
   Contact,

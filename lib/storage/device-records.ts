@@ -9,6 +9,3 @@ export const appearanceRecord = createAsyncStorageRecord<Appearance>(
 );
 
 export const serverUrlRecord = createAsyncStorageRecord("server-url", z.url());
-
-/** Absent on the first launch after an install. iOS keeps secure storage across a reinstall. */
-export const installMarkerRecord = createAsyncStorageRecord("install-marker", z.literal(true));

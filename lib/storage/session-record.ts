@@ -1,3 +1,4 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import * as z from "zod/mini";
 
 import type { Services } from "@/lib/services";
@@ -5,6 +6,8 @@ import { profileSchema } from "@/lib/storage/api-schemas";
 import { createRecord, type StoredRecord } from "@/lib/storage/record";
 import { createTaskQueue } from "@/lib/task-queue";
 import type { Profile, TokenPair } from "@/lib/types";
+
+const INSTALL_MARKER_KEY = "ninefold:install-marker";
 
 /** The profile is stored with the tokens, so that a launch needs no request to know the user. */
 export type StoredSession = { serverUrl: string; tokens: TokenPair; profile: Profile };
@@ -28,4 +31,17 @@ export function createSessionRecord(
     },
     storedSessionSchema,
   );
+}
+
+/** iOS keeps secure storage across a reinstall, and does not keep AsyncStorage. */
+export async function removeSessionOfEarlierInstall(
+  sessionRecord: StoredRecord<StoredSession>,
+): Promise<void> {
+  try {
+    const isNewInstall = (await AsyncStorage.getItem(INSTALL_MARKER_KEY)) === null;
+    if (isNewInstall && (await sessionRecord.remove()))
+      await AsyncStorage.setItem(INSTALL_MARKER_KEY, "true");
+  } catch {
+    // A storage failure does not show a reinstall, so it must not sign the user out.
+  }
 }

@@ -5,8 +5,8 @@ import { revokeTokens } from "@/lib/api/auth-api";
 import { ignoreApiError } from "@/lib/api/errors";
 import { removeTrailingSlashes } from "@/lib/server-address";
 import type { AccountRecords } from "@/lib/storage/account-records";
-import { installMarkerRecord, serverUrlRecord } from "@/lib/storage/device-records";
-import type { StoredSession } from "@/lib/storage/session-record";
+import { serverUrlRecord } from "@/lib/storage/device-records";
+import { removeSessionOfEarlierInstall, type StoredSession } from "@/lib/storage/session-record";
 import { EMPTY_OUTBOX } from "@/store/slices/outbox-slice";
 import { resultCacheCleared } from "@/store/slices/result-cache-slice";
 import {
@@ -21,20 +21,19 @@ import type { AppThunk, RootState } from "@/store/types";
 /** Runs once at launch. It reads only the device, so a returning user waits for no request. */
 export function restoreSession(): AppThunk<Promise<void>> {
   return async (dispatch, _, { services, sessionRecord }) => {
-    const [installMarker, storedServerUrl, session] = await Promise.all([
-      installMarkerRecord.read(),
+    await removeSessionOfEarlierInstall(sessionRecord);
+    const [storedServerUrl, session] = await Promise.all([
       serverUrlRecord.read(),
       sessionRecord.read(),
     ]);
     const serverUrl =
       services.server.url === null ? storedServerUrl : removeTrailingSlashes(services.server.url);
 
-    if (installMarker !== null && session?.serverUrl === serverUrl) {
+    if (session !== null && (serverUrl === null || serverUrl === session.serverUrl)) {
       await dispatch(startSession(session));
-      return;
+    } else {
+      dispatch(serverSelected(serverUrl));
     }
-    if (await sessionRecord.remove()) await installMarkerRecord.write(true);
-    dispatch(serverSelected(serverUrl));
   };
 }
 
