@@ -1,7 +1,7 @@
 import pytest
 
-from ninefold.contacts.service import resolve_contacts
 from ninefold.groups.principals import derive_person_id
+from ninefold.items.contacts import resolve_contacts
 from tests.fixtures.items import list_items
 
 SUPPLIER = {"email": "sam@supplier.example", "name": "Sam Supplier"}

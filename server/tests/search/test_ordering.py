@@ -24,8 +24,11 @@ def test_title_matches_come_first_and_newest_first_within_a_tier(write_items, se
     assert search_titles("budget") == [item.title for item in TIERED_ITEMS]
 
 
-def test_old_title_matches_outrank_many_recent_body_matches(write_items, search_titles):
+def test_old_title_matches_outrank_many_recent_body_matches(
+    write_items, set_estimated_item_counts, search_titles
+):
     write_items(*TIERED_ITEMS, *(build_aged_item("Recent", 1, body="budget") for _ in range(120)))
+    set_estimated_item_counts(1_000_000)
 
     assert search_titles("budget") == [item.title for item in TIERED_ITEMS]
 

@@ -109,10 +109,20 @@ def search_as_caller(session, source, create_member, run_search):
     limit=st.sampled_from([1, 5, 50]),
     offset=st.sampled_from([0, 0, 5, 120]),
     sort=st.sampled_from(["relevance", "newest"]),
+    estimated_item_count=st.sampled_from([1_000_000, 0]),
 )
 def test_search_agrees_with_the_reference_matcher(
-    items_by_id, search_as_caller, parts, filters, limit, offset, sort
+    items_by_id,
+    search_as_caller,
+    set_estimated_item_counts,
+    parts,
+    filters,
+    limit,
+    offset,
+    sort,
+    estimated_item_count,
 ):
+    set_estimated_item_counts(estimated_item_count)
     matches = sorted(
         (tier if sort == "relevance" else 0, -item.modified_at.timestamp(), item_id)
         for item_id, item in items_by_id.items()

@@ -1,35 +1,29 @@
-"""People. A member's name comes from their account, and anyone else's from the item at hand."""
+"""The organisation's members, as contacts."""
 
-from collections.abc import Collection, Sequence
+from collections.abc import Iterable
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Uuid, any_, bindparam, cast, or_, select
+from sqlalchemy import ARRAY, Text, Uuid, any_, bindparam, cast, func, or_, select
 from sqlalchemy.dialects.postgresql import TSQUERY
 from sqlalchemy.orm import Session
 
 from ninefold.accounts.models import User
-from ninefold.accounts.schemas import Caller
 from ninefold.contacts.schemas import Contact
 from ninefold.groups.principals import derive_person_id
 from ninefold.search_index.models import MemberName
-from ninefold.search_index.reader import IndexReader
 from ninefold.search_index.syntax import format_positional_vector, join_requirements, quote_prefix
 from ninefold.search_index.tokeniser import tokenise_text
 
 MAX_DIRECTORY_CONTACT_COUNT = 100
 
 _SELECT_MEMBERS = (
-    select(
-        MemberName.contact_id.label("id"),
-        User.display_name.label("name"),
-        User.email,
-        User.avatar_url,
-    )
+    select(cast(MemberName.contact_id, Text), User.display_name, User.email, User.avatar_url)
     .join(User, User.id == MemberName.user_id)
     .where(MemberName.organisation_id == bindparam("organisation_id"))
 )
 _SELECT_MEMBERS_BY_ID = _SELECT_MEMBERS.where(
-    MemberName.contact_id == any_(bindparam("contact_ids", type_=ARRAY(Uuid(as_uuid=False))))
+    MemberName.contact_id
+    == any_(cast(func.string_to_array(bindparam("contact_ids"), " "), ARRAY(Uuid)))
 )
 
 
@@ -57,27 +51,19 @@ def search_directory(session: Session, organisation_id: UUID, query: str) -> lis
         .order_by(User.display_name, User.email)
         .limit(MAX_DIRECTORY_CONTACT_COUNT)
     )
-    rows = session.execute(statement, {"organisation_id": organisation_id}).mappings()
-    return [Contact(**row) for row in rows]
+    rows = session.execute(statement, {"organisation_id": organisation_id})
+    return list(_build_contacts(rows).values())
 
 
 def find_members(
-    session: Session, organisation_id: UUID, contact_ids: Collection[str]
+    session: Session, organisation_id: UUID, contact_ids: Iterable[str]
 ) -> dict[str, Contact]:
-    parameters = {"organisation_id": organisation_id, "contact_ids": list(contact_ids)}
-    rows = session.execute(_SELECT_MEMBERS_BY_ID, parameters).mappings()
-    return {str(row["id"]): Contact(**row) for row in rows}
+    parameters = {"organisation_id": organisation_id, "contact_ids": " ".join(contact_ids)}
+    return _build_contacts(session.connection().execute(_SELECT_MEMBERS_BY_ID, parameters).all())
 
 
-def resolve_contacts(
-    session: Session, caller: Caller, contact_ids: Sequence[UUID]
-) -> list[Contact]:
-    """Return those of `contact_ids` that are members, or are in an item that `caller` can read."""
-    if not contact_ids:
-        return []
-    keys = [str(contact_id) for contact_id in contact_ids]
-    contacts = find_members(session, caller.organisation_id, keys)
-    if external_ids := [UUID(key) for key in keys if key not in contacts]:
-        for stored_contact in IndexReader(session, caller).find_contacts(external_ids):
-            contacts[stored_contact["id"]] = Contact.model_validate(stored_contact)
-    return [contacts[key] for key in keys if key in contacts]
+def _build_contacts(rows: Iterable[tuple[str, str, str, str | None]]) -> dict[str, Contact]:
+    return {
+        contact_id: Contact(id=contact_id, name=name, email=email, avatar_url=avatar_url)
+        for contact_id, name, email, avatar_url in rows
+    }

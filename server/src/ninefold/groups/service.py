@@ -1,31 +1,16 @@
 from collections.abc import Iterable, Mapping
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Text, any_, bindparam, delete, func, insert, literal, select
+from sqlalchemy import ARRAY, Text, any_, delete, func, insert, literal, select
 from sqlalchemy.orm import Session
 
-from ninefold.accounts.schemas import Caller
 from ninefold.groups.models import GroupMember
 from ninefold.groups.principals import (
     derive_directory_group_id,
-    derive_person_id,
     derive_source_group_id,
 )
 from ninefold.sources.lock import lock_content
 from ninefold.sources.models import Source
-
-_SELECT_GROUP_IDS = select(GroupMember.group_id).filter_by(
-    organisation_id=bindparam("organisation_id"), email=bindparam("email")
-)
-
-
-def list_principal_ids(session: Session, caller: Caller) -> list[UUID]:
-    """Return every principal through which `caller` may read an item."""
-    group_ids = session.scalars(
-        _SELECT_GROUP_IDS, {"organisation_id": caller.organisation_id, "email": caller.email}
-    )
-    person_id = derive_person_id(caller.organisation_id, caller.email)
-    return [caller.organisation_id, person_id, *group_ids]
 
 
 def replace_source_group(

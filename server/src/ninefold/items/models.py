@@ -55,5 +55,9 @@ class Item(Base):
 
     @property
     def text(self) -> str:
-        """The body that the source wrote, followed by the text extracted from its file."""
-        return "\n\n".join(filter(None, (self.body, self.file_text)))[:MAX_TEXT_LENGTH]
+        return join_item_text(self.body, self.file_text)
+
+
+def join_item_text(body: str, file_text: str) -> str:
+    """Return the body that the source wrote, followed by the text extracted from its file."""
+    return "\n\n".join(filter(None, (body, file_text)))[:MAX_TEXT_LENGTH]

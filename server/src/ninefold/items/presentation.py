@@ -1,14 +1,11 @@
 """Turns stored items into what a member sees of them."""
 
 from collections.abc import Mapping, Sequence
-from uuid import UUID
-
-from sqlalchemy.orm import Session
 
 from ninefold.catalogue.apps import ItemType
 from ninefold.contacts.schemas import Contact
-from ninefold.contacts.service import find_members
-from ninefold.items.models import Item
+from ninefold.items.access import ReadableItem
+from ninefold.items.models import join_item_text
 from ninefold.items.schemas import Highlight, ItemPreview, SearchItem
 from ninefold.search_index.highlights import Highlighter
 from ninefold.search_index.tokeniser import Span
@@ -20,30 +17,11 @@ FILE_ITEM_TYPES = frozenset(
 )
 
 
-def find_named_members(
-    session: Session, organisation_id: UUID, items: Sequence[Item]
-) -> dict[str, Contact]:
-    """Return the members among the owners and participants of `items`, by contact id."""
-    contact_ids = {contact["id"] for item in items for contact in item.contacts}
-    return find_members(session, organisation_id, contact_ids)
-
-
-def list_item_contacts(items: Sequence[Item], members: Mapping[str, Contact]) -> list[Contact]:
-    """Return the owners of `items`, then their participants, each once."""
-    owners = [item.contacts[0] for item in items]
-    participants = [contact for item in items for contact in item.contacts[1:]]
-    contacts: dict[str, Contact] = {}
-    for stored in owners + participants:
-        if stored["id"] not in contacts:
-            contacts[stored["id"]] = members.get(stored["id"]) or Contact.model_validate(stored)
-    return list(contacts.values())
-
-
 def build_search_item(
-    item: Item, members: Mapping[str, Contact], highlighter: Highlighter
+    item: ReadableItem, members: Mapping[str, Contact], highlighter: Highlighter
 ) -> SearchItem:
     owner, *participants = item.contacts
-    snippet = highlighter.cut_snippet(item.text)
+    snippet = highlighter.cut_snippet(join_item_text(item.body, item.file_text))
     return SearchItem(
         id=item.id,
         org_id=item.organisation_id,
@@ -68,9 +46,9 @@ def build_search_item(
 
 
 def build_preview(
-    item: Item, members: Mapping[str, Contact], highlighter: Highlighter
+    item: ReadableItem, members: Mapping[str, Contact], highlighter: Highlighter
 ) -> ItemPreview:
-    text = item.text
+    text = join_item_text(item.body, item.file_text)
     body = text[: MAX_FILE_PREVIEW_LENGTH if _is_file(item) else MAX_TEXT_PREVIEW_LENGTH]
     return ItemPreview(
         item=build_search_item(item, members, highlighter),
@@ -84,11 +62,11 @@ def _build_highlights(spans: Sequence[Span]) -> list[Highlight]:
     return [Highlight(start=start, end=end) for start, end in spans]
 
 
-def _is_file(item: Item) -> bool:
+def _is_file(item: ReadableItem) -> bool:
     return item.type in FILE_ITEM_TYPES
 
 
-def _is_previewable(item: Item) -> bool:
+def _is_previewable(item: ReadableItem) -> bool:
     """An item with no link of its own is previewable, so that no result is a dead end."""
     has_link = item.web_url is not None or item.deep_link is not None
-    return _is_file(item) or item.type is ItemType.POST or not has_link
+    return _is_file(item) or item.type == ItemType.POST or not has_link

@@ -6,7 +6,8 @@ from pydantic import StringConstraints
 from ninefold.auth.dependencies import ActiveMember
 from ninefold.database import DatabaseSession
 from ninefold.items.access import get_readable_item
-from ninefold.items.presentation import build_preview, find_named_members
+from ninefold.items.contacts import find_named_members
+from ninefold.items.presentation import build_preview
 from ninefold.items.schemas import ItemPreview
 from ninefold.schemas import Sanitised, describe_errors
 from ninefold.search_index.expansion import expand_clauses

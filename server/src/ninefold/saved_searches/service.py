@@ -5,8 +5,8 @@ from sqlalchemy.orm import Session
 
 from ninefold.accounts.schemas import Caller
 from ninefold.accounts.service import lock_email
-from ninefold.contacts.service import resolve_contacts
 from ninefold.errors import ConflictError, NotFoundError
+from ninefold.items.contacts import resolve_contacts
 from ninefold.saved_searches import models
 from ninefold.saved_searches.schemas import (
     MAX_NAME_LENGTH,

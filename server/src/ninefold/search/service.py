@@ -9,7 +9,8 @@ from ninefold.accounts.schemas import Caller
 from ninefold.catalogue.apps import AppId
 from ninefold.errors import ForbiddenError
 from ninefold.items.access import list_readable_items
-from ninefold.items.presentation import build_search_item, find_named_members, list_item_contacts
+from ninefold.items.contacts import find_named_members, list_item_contacts
+from ninefold.items.presentation import build_search_item
 from ninefold.search.correction import suggest_queries
 from ninefold.search.filters import build_index_filter
 from ninefold.search.schemas import (
@@ -111,7 +112,7 @@ def _build_response(
         for result in results_by_app.values()
         for match in result.best_matches[request.offset :]
     ]
-    items = list_readable_items(session, caller, reader.principal_ids, item_ids)
+    items = list_readable_items(session, caller, item_ids)
     members = find_named_members(session, caller.organisation_id, items)
     highlighter = Highlighter(query_result.clauses)
     page_items = [build_search_item(item, members, highlighter) for item in items]

@@ -4,7 +4,6 @@ from collections.abc import Callable, Sequence
 from dataclasses import dataclass
 from datetime import datetime
 from enum import IntEnum
-from itertools import pairwise, starmap
 from typing import TypedDict
 from uuid import UUID
 
@@ -117,7 +116,7 @@ def build_text_check(expanded: ExpandedClause) -> TextCheck:
 
 def _build_clause_query(expanded: ExpandedClause) -> str:
     clause = expanded.clause
-    pair_lexemes = starmap(lexemes.format_pair_lexeme, pairwise(clause.terms))
+    pair_lexemes = lexemes.list_pair_lexemes(clause.terms)
     last_term_query = _build_last_term_query(
         expanded, str, is_prefix=clause.prefix_scope is PrefixScope.EVERYWHERE
     )

@@ -41,6 +41,7 @@ class Highlighter:
         return _find_spans(body, self._body_patterns)
 
     def cut_snippet(self, body: str) -> Snippet:
+        body = body.strip()
         match_start = self._locate_best_match(body)
         lead = _cut_lead(body, match_start)
         text = lead + _cut_remainder(body, match_start, SNIPPET_LENGTH - len(lead))
@@ -120,7 +121,7 @@ def _collapse_whitespace(text: str) -> str:
 
 def _cut_lead(body: str, end: int) -> str:
     """Return the last few words ahead of `end`, with an ellipsis if the body starts earlier."""
-    start = max(end - PASSAGE_OVERLAP, 0)
+    start = max(end - SNIPPET_LENGTH, 0)
     lead = _collapse_whitespace(body[start:end])
     if lead and body[end - 1].isspace():
         lead += " "
@@ -132,7 +133,7 @@ def _cut_lead(body: str, end: int) -> str:
 
 def _cut_remainder(body: str, start: int, length: int) -> str:
     """Return about `length` characters from `start`, with an ellipsis if the body goes on."""
-    end = start + PASSAGE_LENGTH
+    end = start + 2 * SNIPPET_LENGTH
     remainder = _collapse_whitespace(body[start:end])
     if len(remainder) <= length:
         return remainder + ELLIPSIS if end < len(body) else remainder

@@ -7,7 +7,7 @@ to be selective, and read all of an organisation's rows through it.
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, ForeignKeyConstraint, Index, Text, Uuid
+from sqlalchemy import BigInteger, ForeignKey, ForeignKeyConstraint, Index, Text, Uuid
 from sqlalchemy.dialects.postgresql import ARRAY, TSVECTOR
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -62,6 +62,8 @@ class VocabularyTerm(Base):
     term: Mapped[str] = mapped_column(Text(collation="C"), primary_key=True)
     organisation_id: Mapped[UUID] = mapped_column(primary_key=True)
     stem: Mapped[str] = mapped_column(Text(collation="C"))
+    # From a sample of the writes. It selects how to scan, and never affects a result.
+    estimated_item_count: Mapped[int] = mapped_column(BigInteger, server_default="0")
 
 
 class MemberName(Base):

@@ -11,9 +11,11 @@ from math import ceil
 from ninefold.catalogue.apps import AppId
 from ninefold.search_index.criteria import Criteria, Tier, build_tier_index_query
 from ninefold.search_index.periods import MAX_PERIOD_MONTH_COUNT, build_period_query
-from ninefold.search_index.reader import IndexReader, Scan, ScanResult
+from ninefold.search_index.reader import IndexReader, ScanResult
 
 MAX_MATCH_COUNT = 100
+# A term in fewer items than this is quicker to scan whole than in two steps.
+MIN_WINDOWED_ITEM_COUNT = 20_000
 FIRST_WINDOW_MONTH_COUNT = 2
 # The next window is this much longer than the match rate so far suggests.
 WINDOW_MARGIN = 1.5
@@ -26,38 +28,41 @@ def rank_matches(
     count_limit = max(MAX_MATCH_COUNT, row_limit + 1)
     months = reader.get_month_range(criteria)
     results: dict[AppId, ScanResult] = {}
-    window_lengths = dict.fromkeys(criteria.filter.app_ids, FIRST_WINDOW_MONTH_COUNT)
-    title_scans: list[Scan] = []
+    is_rare = any(
+        expanded.estimated_item_count < MIN_WINDOWED_ITEM_COUNT
+        for expanded in criteria.required_clauses
+    )
+    first_month_count = len(months) if is_rare else FIRST_WINDOW_MONTH_COUNT
+    month_counts = dict.fromkeys(criteria.filter.app_ids, first_month_count)
+    title_queries: dict[AppId, str] = {}
 
-    while window_lengths or title_scans:
-        window_scans = [
-            Scan(app_id, _build_window_query(months, month_count))
-            for app_id, month_count in window_lengths.items()
-        ]
+    while month_counts or title_queries:
+        window_queries = {
+            app_id: _build_window_query(months, month_count)
+            for app_id, month_count in month_counts.items()
+        }
         scan_results = reader.find_matches(
             criteria,
-            title_scans + window_scans,
+            window_queries | title_queries,
             is_tiered=is_tiered,
             row_limit=row_limit,
             count_limit=count_limit,
         )
-        for scan in title_scans:
-            result = results[scan.app_id]
-            matches = {*result.best_matches, *scan_results[scan.app_id].best_matches}
-            result.best_matches = sorted(matches)[:row_limit]
+        for app_id in title_queries:
+            matches = {*results[app_id].best_matches, *scan_results[app_id].best_matches}
+            results[app_id].best_matches = sorted(matches)[:row_limit]
 
-        title_scans = []
-        for scan in window_scans:
-            result = results[scan.app_id] = scan_results[scan.app_id]
-            month_count = window_lengths.pop(scan.app_id)
-            if scan.restriction is None:
+        title_queries = {}
+        for app_id, window_query in window_queries.items():
+            result = results[app_id] = scan_results[app_id]
+            month_count = month_counts.pop(app_id)
+            if window_query is None:
                 continue
             if result.match_count < count_limit:
                 growth = WINDOW_MARGIN * count_limit / max(result.match_count, 1)
-                window_lengths[scan.app_id] = ceil(month_count * growth)
+                month_counts[app_id] = ceil(month_count * growth)
             elif is_tiered and (worst_tier := result.best_matches[-1].tier) > Tier.EXACT_TITLE:
-                tier_query = build_tier_index_query(criteria, Tier(worst_tier - 1))
-                title_scans.append(Scan(scan.app_id, tier_query))
+                title_queries[app_id] = build_tier_index_query(criteria, Tier(worst_tier - 1))
     return results
 
 

@@ -1,6 +1,8 @@
 """The organisation's known terms and their stems."""
 
 from collections.abc import Collection, Sequence
+from itertools import chain
+from random import randrange
 from uuid import UUID
 
 from sqlalchemy import delete, text
@@ -9,6 +11,9 @@ from Stemmer import Stemmer
 
 from ninefold.accounts.models import Organisation
 from ninefold.search_index.models import VocabularyTerm
+
+# One item in this many counts towards its terms' estimates, which spares most of the updates.
+SAMPLING_INTERVAL = 32
 
 _SELECT_KNOWN_TERMS = text("""
     SELECT ARRAY(
@@ -21,6 +26,14 @@ _INSERT_TERMS = text("""
     SELECT :organisation_id, *
     FROM unnest(string_to_array(:terms, ' '), string_to_array(:stems, ' '))
     ON CONFLICT DO NOTHING
+""")
+_ADD_TO_ESTIMATES = text("""
+    UPDATE vocabulary_terms SET estimated_item_count = estimated_item_count + sampled.item_count
+    FROM (
+        SELECT term, count(*) * :sampling_interval AS item_count
+        FROM unnest(string_to_array(:terms, ' ')) AS term GROUP BY term
+    ) AS sampled
+    WHERE organisation_id = :organisation_id AND vocabulary_terms.term = sampled.term
 """)
 
 
@@ -35,8 +48,9 @@ def find_known_terms(session: Session, organisation_id: UUID, terms: Collection[
     return set(session.execute(_SELECT_KNOWN_TERMS, parameters).scalar_one())
 
 
-def add_terms(session: Session, organisation_id: UUID, terms: set[str]) -> None:
-    sorted_terms = sorted(terms)
+def add_terms(session: Session, organisation_id: UUID, term_sets: Sequence[set[str]]) -> None:
+    """Record the terms of some items, given as one set an item."""
+    sorted_terms = sorted(set().union(*term_sets))
     language = session.get_one(Organisation, organisation_id).language
     parameters = {
         "organisation_id": organisation_id,
@@ -44,6 +58,14 @@ def add_terms(session: Session, organisation_id: UUID, terms: set[str]) -> None:
         "stems": " ".join(stem_terms(language, sorted_terms)),
     }
     session.execute(_INSERT_TERMS, parameters)
+
+    if sampled_sets := [terms for terms in term_sets if randrange(SAMPLING_INTERVAL) == 0]:
+        parameters = {
+            "organisation_id": organisation_id,
+            "terms": " ".join(chain.from_iterable(sampled_sets)),
+            "sampling_interval": SAMPLING_INTERVAL,
+        }
+        session.execute(_ADD_TO_ESTIMATES, parameters)
 
 
 def clear_vocabulary(session: Session, organisation_id: UUID) -> None:

@@ -126,6 +126,7 @@ def create_lookup_tables() -> None:
         sa.Column("term", sa.Text(collation="C"), primary_key=True),
         sa.Column("organisation_id", sa.Uuid, primary_key=True),
         sa.Column("stem", sa.Text(collation="C"), nullable=False),
+        sa.Column("estimated_item_count", sa.BigInteger, nullable=False, server_default="0"),
         sa.Index(None, "stem", "organisation_id"),
     )
     membership_columns = ["organisation_id", "user_id"]
