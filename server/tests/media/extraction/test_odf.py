@@ -29,13 +29,13 @@ def test_span_does_not_split_its_word(write_document):
     assert odf.extract_file(path).text == "Budget plan"
 
 
-def test_footnote_is_extracted_apart_from_its_paragraph(write_document):
+def test_footnote_follows_its_paragraph(write_document):
     path = write_document(
         "<text:p>Claim<text:note><text:note-citation>1</text:note-citation>"
-        "<text:note-body><text:p>Source</text:p></text:note-body></text:note></text:p>"
+        "<text:note-body><text:p>Source</text:p></text:note-body></text:note> made</text:p>"
     )
 
-    assert odf.extract_file(path).text == "Claim\nSource"
+    assert odf.extract_file(path).text == "Claim made\n\nSource"
 
 
 def test_footer_is_extracted(write_document):

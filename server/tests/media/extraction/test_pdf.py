@@ -15,6 +15,20 @@ FILLED_FORM = b"""%PDF-1.4
 4 0 obj <</Subtype/Widget/FT/Tx/T(name)/V(Okafor)/DA(/Helv 12 Tf)/Rect[9 9 190 40]/F 4>> endobj
 trailer <</Root 1 0 R>>
 """
+# The page draws "ABC". Its font maps A to meem, B to the lam-alef ligature, and C to seen.
+ARABIC_PAGE = b"""%PDF-1.4
+1 0 obj <</Type/Catalog/Pages 2 0 R>> endobj
+2 0 obj <</Type/Pages/Kids[3 0 R]/Count 1>> endobj
+3 0 obj <</Type/Page/Parent 2 0 R/MediaBox[0 0 200 200]/Contents 4 0 R
+/Resources<</Font<</F<</Type/Font/Subtype/Type1/BaseFont/Helvetica/ToUnicode 5 0 R>>>>>>>> endobj
+4 0 obj <<>> stream
+BT /F 12 Tf 9 9 Td (ABC) Tj ET
+endstream endobj
+5 0 obj <<>> stream
+3 beginbfchar <41> <0645> <42> <06440627> <43> <0633> endbfchar
+endstream endobj
+trailer <</Root 1 0 R>>
+"""
 
 
 def build_document(*page_texts):
@@ -47,6 +61,18 @@ def test_form_field_value_is_extracted(tmp_path):
     (tmp_path / "file").write_bytes(FILLED_FORM)
 
     assert extract_file(tmp_path / "file").text == "Okafor"
+
+
+def test_missing_page_does_not_lose_the_others(tmp_path):
+    (tmp_path / "file").write_bytes(FILLED_FORM.replace(b"]/Count 1", b" 9 0 R]/Count 2"))
+
+    assert extract_file(tmp_path / "file").text == "Okafor"
+
+
+def test_arabic_ligature_keeps_its_letter_order(tmp_path):
+    (tmp_path / "file").write_bytes(ARABIC_PAGE)
+
+    assert extract_file(tmp_path / "file").text == "سلام"
 
 
 def test_thumbnail_shows_the_first_page(extract_document):

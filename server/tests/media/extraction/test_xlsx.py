@@ -48,6 +48,13 @@ def test_date_reads_as_a_date_and_not_as_its_serial_number(workbook, sheet, extr
     assert extract_text() == "Costs\n2027-01-05"
 
 
+def test_sheet_with_a_cell_in_the_far_corner_is_extracted(sheet, extract_text):
+    sheet.write("A1", "Rent")
+    sheet.write("XFD1048576", "Stray")
+
+    assert extract_text().split() == ["Costs", "Rent", "Stray"]
+
+
 def test_text_box_is_extracted(sheet, extract_text):
     sheet.insert_textbox("A1", "Unaudited")
 

@@ -36,7 +36,10 @@ class _TextCollector:
 
     def __init__(self, rules: TextRules) -> None:
         self.fragments: list[str] = []
+        # A footnote or text box inside a paragraph follows it, so that it splits no sentence.
+        self._nested_fragments: list[str] = []
         self._rules = rules
+        self._paragraph_depth = 0
         self._skipped_depth = 0
         self._text_depth = 0
         self._cell_depth = 0
@@ -53,7 +56,7 @@ class _TextCollector:
             return
         if name in self._rules.heading_attributes:
             heading = attributes.get(self._rules.heading_attributes[name], "")
-            self.fragments.append(f"\n{heading}\n")
+            self._append_text(f"\n{heading}\n")
         self._record_boundary(name, depth_change=1)
 
     def end(self, tag: str) -> None:
@@ -62,11 +65,11 @@ class _TextCollector:
             return
         name = get_local_name(tag)
         self._record_boundary(name, depth_change=-1)
-        self.fragments.append(self._rules.separators.get(name, ""))
+        self._append_text(self._rules.separators.get(name, ""))
 
     def data(self, text: str) -> None:
         if self._text_depth and not self._skipped_depth:
-            self.fragments.append(text)
+            self._append_text(text)
 
     def _record_boundary(self, name: str, depth_change: int) -> None:
         if name in self._rules.text_elements:
@@ -74,8 +77,22 @@ class _TextCollector:
         if name == self._rules.cell_element:
             self._cell_depth += depth_change
         if name in self._rules.paragraph_elements:
-            # A table row stays on one line.
-            self.fragments.append(" " if self._cell_depth else "\n")
+            self._record_paragraph_boundary(depth_change)
+
+    def _record_paragraph_boundary(self, depth_change: int) -> None:
+        # A table row stays on one line.
+        separator = " " if self._cell_depth else "\n"
+        outer_depth = min(self._paragraph_depth, self._paragraph_depth + depth_change)
+        self._paragraph_depth += depth_change
+        if outer_depth:
+            self._nested_fragments.append(separator)
+        else:
+            self.fragments += [separator, *self._nested_fragments]
+            self._nested_fragments.clear()
+
+    def _append_text(self, text: str) -> None:
+        fragments = self._nested_fragments if self._paragraph_depth > 1 else self.fragments
+        fragments.append(text)
 
 
 def get_local_name(qualified_name: str) -> str:

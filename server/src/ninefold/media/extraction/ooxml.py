@@ -16,9 +16,9 @@ _COMPOUND_FILE_SIGNATURE = b"\xd0\xcf\x11\xe0"
 _ENCRYPTED_STREAM_NAME = "EncryptedPackage".encode("utf-16-le")
 
 _TEXT_RULES = TextRules(
-    # `v` is a chart's label, and `text` is a comment.
+    # `v` is a chart's label, `text` is a comment, and `si` is a workbook's string.
     text_elements={"t", "v", "text"},
-    paragraph_elements={"p", "text"},
+    paragraph_elements={"p", "text", "si"},
     cell_element="tc",
     separators={
         "tc": "\t",

@@ -2,8 +2,9 @@
 
 import re
 from collections.abc import Iterator
-from itertools import chain
 from pathlib import Path
+
+from python_calamine import CalamineError
 
 from ninefold.media.extraction.archive import TextRules
 from ninefold.media.extraction.ooxml import Package, open_package
@@ -26,11 +27,16 @@ _FORMATTING_CODE = re.compile(r'&(?:(&)|"[^"]*"|K[\w+-]{6}|\d+|[A-Z])')
 
 def extract_file(path: Path) -> Extraction:
     with open_package(path) as package:
-        return Extraction(join_text(chain(read_cells(path), _read_annotations(package))))
+        return Extraction(join_text(_read_workbook(path, package)))
 
 
-def _read_annotations(package: Package) -> Iterator[str]:
+def _read_workbook(path: Path, package: Package) -> Iterator[str]:
     workbook = package.get_main_part()
+    try:
+        yield from read_cells(path)
+    except CalamineError:
+        # calamine loads a sheet as a grid, and refuses one with a stray cell in a far corner.
+        yield from package.read_related_text(workbook, ("sharedStrings",))
     for sheet_type in ("worksheet", "chartsheet"):
         for sheet in package.get_related_parts(workbook, sheet_type).values():
             yield from package.read_related_text(sheet, ("drawing", "comments"))
