@@ -42,6 +42,7 @@ from ninefold.importers.writer import ImportWriter, PendingItem
 from ninefold.items.schemas import Acl, Person
 from ninefold.media.jobs import list_pending_jobs, run_extraction_job
 from ninefold.media.storage import MediaStorage
+from ninefold.search_index.merging import merge_in_background
 from ninefold.sources.models import Source
 from ninefold.sources.service import create_source, find_source
 
@@ -101,7 +102,8 @@ def run_import(
             elif not isinstance(entry, ImportInput):
                 writer.skip_record(entry)
         inputs = [entry for entry in entries if isinstance(entry, ImportInput)]
-        _write_changed_inputs(inputs, request, manifest, writer, progress)
+        with merge_in_background(session, engine):
+            _write_changed_inputs(inputs, request, manifest, writer, progress)
         writer.delete_missing_items()
         _extract_files(engine, storage, source, writer.summary, progress)
     return writer.summary

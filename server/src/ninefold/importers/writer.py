@@ -145,6 +145,8 @@ class ImportWriter:
         return originals, duplicates
 
     def _upsert_items(self, batch: Sequence[PendingItem], *, are_duplicates: bool) -> None:
+        if not batch:
+            return
         writes = [ItemWrite(pending.item) for pending in batch]
         results = upsert_items(self._session, self._source, writes, accept_older=not are_duplicates)
         for pending, result in zip(batch, results, strict=True):

@@ -2,7 +2,7 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
-from itertools import chain, pairwise
+from itertools import chain
 from uuid import UUID
 
 from ninefold.items.models import Item
@@ -22,10 +22,10 @@ class Entry:
     terms: set[str]
 
 
-def build_entry(item: Item) -> Entry:
+def build_entry(item: Item, text: str) -> Entry:
     title_terms = tokenise_text(item.title)
     name_fields = [tokenise_text(contact["name"]) for contact in item.contacts]
-    fields = [title_terms, tokenise_text(item.text), *name_fields]
+    fields = [title_terms, tokenise_text(text), *name_fields]
     terms = set(chain.from_iterable(fields))
 
     bounded_lexemes = _list_title_lexemes(title_terms) + _list_filter_lexemes(item)
@@ -51,8 +51,9 @@ def build_entry(item: Item) -> Entry:
 def _collect_text_lexemes(fields: Sequence[Sequence[str]], terms: set[str]) -> set[str]:
     length = lexemes.PREFIX_LEXEME_LENGTH
     prefixes = {term[:length] for term in terms if len(term) >= length}
-    pairs = {lexemes.format_pair_lexeme(*pair) for field in fields for pair in pairwise(field)}
-    return terms.union(pairs, map(lexemes.format_prefix_lexeme, prefixes))
+    return terms.union(
+        *map(lexemes.list_pair_lexemes, fields), map(lexemes.format_prefix_lexeme, prefixes)
+    )
 
 
 def _list_title_lexemes(title_terms: Sequence[str]) -> list[str]:

@@ -4,6 +4,7 @@ Changing the form of any lexeme requires `ninefold reindex`.
 """
 
 from collections.abc import Sequence
+from itertools import pairwise
 from uuid import UUID
 from zlib import crc32
 
@@ -11,6 +12,7 @@ from zlib import crc32
 PREFIX_LEXEME_LENGTH = 3
 # Pairs share this many lexemes, which bounds the index's key count. Phrases are rechecked.
 PAIR_BUCKET_COUNT = 16_384
+_PAIR_LEXEMES = [f"+{bucket:x}" for bucket in range(PAIR_BUCKET_COUNT)]
 # Stands in for the terms of an item that has too many for one tsvector.
 OVERFLOW_LEXEME = "~"
 
@@ -27,10 +29,14 @@ def format_exact_title_lexeme(terms: Sequence[str]) -> str:
     return f"={crc32(' '.join(terms).encode()):x}"
 
 
-def format_pair_lexeme(first_term: str, second_term: str) -> str:
-    """Hash two adjacent terms. Only the start of `second_term` counts, as it may be a prefix."""
-    pair = f"{first_term} {second_term[:PREFIX_LEXEME_LENGTH]}"
-    return f"+{crc32(pair.encode()) % PAIR_BUCKET_COUNT:x}"
+def list_pair_lexemes(terms: Sequence[str]) -> list[str]:
+    """Hash each two adjacent terms. Only the start of the second counts, as it may be a prefix."""
+    return [
+        _PAIR_LEXEMES[
+            crc32(f"{first} {second[:PREFIX_LEXEME_LENGTH]}".encode()) % PAIR_BUCKET_COUNT
+        ]
+        for first, second in pairwise(terms)
+    ]
 
 
 def format_contact_lexeme(contact_id: UUID) -> str:

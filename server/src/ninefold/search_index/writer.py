@@ -1,32 +1,38 @@
 """Writes the search index. The caller holds the organisation's content lock."""
 
-from collections.abc import Iterable, Sequence
+from collections.abc import Sequence
 from datetime import datetime
+from typing import cast
 from uuid import UUID
 
-from sqlalchemy import Update, cast, delete, func, select, update
-from sqlalchemy.dialects.postgresql import REGCLASS, insert
+import psycopg
+from sqlalchemy import Update, delete, func, update
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.exc import OperationalError
 from sqlalchemy.orm import Session
 
-from ninefold.catalogue.apps import AppId
 from ninefold.items.models import Item
 from ninefold.search_index.entries import build_entry
-from ninefold.search_index.models import IndexState, SearchEntry, get_partition_name
+from ninefold.search_index.merging import merge_pending_lists, raise_merge_limits
+from ninefold.search_index.models import IndexState, SearchEntry
 from ninefold.search_index.vocabulary import add_terms
+
+_COLUMN_NAMES = SearchEntry.__table__.columns.keys()
+_COPY_ENTRIES = f"COPY {SearchEntry.__tablename__} ({', '.join(_COLUMN_NAMES)}) FROM STDIN"
 
 
 def index_items(session: Session, organisation_id: UUID, items: Sequence[Item]) -> None:
     """Replace the entries of `items`, which must be flushed and not empty."""
-    entries = [build_entry(item) for item in items]
     session.execute(
         delete(SearchEntry)
         .filter_by(organisation_id=organisation_id)
         .where(SearchEntry.item_id.in_(item.id for item in items))
     )
-    session.execute(insert(SearchEntry), [entry.row for entry in entries])
-    add_terms(session, organisation_id, set().union(*(entry.terms for entry in entries)))
+    raise_merge_limits(session)
+    term_sets = _copy_entries(session, items)
+    add_terms(session, organisation_id, term_sets)
     _advance_newest_time(session, organisation_id, max(item.modified_at for item in items))
-    _flush_pending_lists(session, {item.app_id for item in items})
+    merge_pending_lists(session, {item.app_id for item in items})
 
 
 def set_principals(
@@ -51,6 +57,24 @@ def remove_principal(session: Session, organisation_id: UUID, principal_id: UUID
     )
 
 
+def _copy_entries(session: Session, items: Sequence[Item]) -> list[set[str]]:
+    """Return the terms of `items`. PostgreSQL stores each entry while the next is built."""
+    # No other statement can run during COPY, so deferred columns are loaded first.
+    texts = [item.text for item in items]
+    term_sets = []
+    connection = cast(psycopg.Connection, session.connection().connection.driver_connection)
+    try:
+        with connection.cursor() as cursor, cursor.copy(_COPY_ENTRIES) as copy:
+            for item, text in zip(items, texts, strict=True):
+                entry = build_entry(item, text)
+                copy.write_row([entry.row[name] for name in _COLUMN_NAMES])
+                term_sets.append(entry.terms)
+    except psycopg.OperationalError as error:
+        # Callers handle an outage as SQLAlchemy reports it.
+        raise OperationalError(_COPY_ENTRIES, None, error) from error
+    return term_sets
+
+
 def _advance_newest_time(session: Session, organisation_id: UUID, time: datetime) -> None:
     session.execute(
         insert(IndexState)
@@ -64,11 +88,4 @@ def _advance_newest_time(session: Session, organisation_id: UUID, time: datetime
 
 
 def _update_entries(session: Session, statement: Update) -> None:
-    _flush_pending_lists(session, set(session.scalars(statement.returning(SearchEntry.app_id))))
-
-
-def _flush_pending_lists(session: Session, app_ids: Iterable[AppId]) -> None:
-    """Merge new entries into the GIN tree. Every scan would otherwise read all of them."""
-    for app_id in app_ids:
-        index_name = f"{get_partition_name(app_id)}_gin"
-        session.execute(select(func.gin_clean_pending_list(cast(index_name, REGCLASS))))
+    merge_pending_lists(session, set(session.scalars(statement.returning(SearchEntry.app_id))))
