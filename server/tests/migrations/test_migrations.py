@@ -1,6 +1,6 @@
 import pytest
 from alembic import command
-from sqlalchemy import inspect
+from sqlalchemy import inspect, text
 
 from ninefold.database import create_database_engine
 from ninefold.errors import ConfigurationError
@@ -27,5 +27,15 @@ def test_upgrade_refuses_a_database_that_is_not_utf8():
     with create_temporary_database("ENCODING 'SQL_ASCII' LOCALE 'C'") as database_url:
         engine = create_database_engine(database_url)
         with pytest.raises(ConfigurationError, match="SQL_ASCII"):
+            upgrade_database(engine)
+        engine.dispose()
+
+
+def test_upgrade_refuses_the_schema_of_a_newer_version():
+    with create_temporary_database() as database_url:
+        engine = create_database_engine(database_url)
+        with engine.begin() as connection:
+            connection.execute(text("CREATE TABLE alembic_version AS SELECT '9999' AS version_num"))
+        with pytest.raises(ConfigurationError, match="9999"):
             upgrade_database(engine)
         engine.dispose()

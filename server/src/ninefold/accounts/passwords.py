@@ -13,7 +13,10 @@ NewPassword = Annotated[
     str, StringConstraints(min_length=MIN_PASSWORD_LENGTH, max_length=MAX_PASSWORD_LENGTH)
 ]
 
-_crypt_context = CryptContext(schemes=["argon2"])
+# Argon2id with the parameters that OWASP recommends: 19 MiB, two passes and one thread.
+_crypt_context = CryptContext(
+    schemes=["argon2"], argon2__memory_cost=19 * 1024, argon2__rounds=2, argon2__parallelism=1
+)
 
 
 def hash_password(password: str) -> str:

@@ -51,7 +51,7 @@ async def hold_hashing_slot() -> AsyncIterator[None]:
     yield
 
 
-# A password hash takes 64 MiB. Further requests wait here, before they take a connection.
+# Bounds the memory and CPU of password hashing. Requests wait here before they take a connection.
 HASHING_LIMIT = Depends(hold_hashing_slot, scope="function", max_concurrency=2)
 
 SignedInUser = Annotated[User, Depends(get_signed_in_user)]

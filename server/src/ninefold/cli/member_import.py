@@ -1,3 +1,4 @@
+import os
 from collections.abc import Iterable, Sequence
 from pathlib import Path
 from typing import Annotated, TypeVar
@@ -56,6 +57,8 @@ def assign_passwords(session: Session, users: Sequence[User], output_path: Path)
     """Commit a random password for each of `users` who has none, once the file holds it."""
     users = [user for user in users if not user.has_password]
     with create_private_file(output_path) as file:
+        # Releases the import's lock, which would block content writes while passwords are hashed.
+        session.commit()
         rows = []
         for user in show_progress(users, "Hashing passwords"):
             password = generate_password()
@@ -63,6 +66,7 @@ def assign_passwords(session: Session, users: Sequence[User], output_path: Path)
             rows.append((escape_cell(user.email), password))
         write_csv(file, ("email", "password"), rows)
         file.flush()
+        os.fsync(file)
         session.commit()
     typer.echo(f"Wrote {len(users)} first passwords to {output_path}.")
 

@@ -7,6 +7,7 @@ from alembic import command
 from alembic.config import Config as AlembicConfig
 from alembic.runtime.migration import MigrationContext
 from alembic.script import ScriptDirectory
+from alembic.util import CommandError
 from sqlalchemy import Connection, Engine, MetaData, func, select
 
 import ninefold
@@ -37,7 +38,10 @@ def upgrade_database(engine: Engine) -> None:
                 "create it with `createdb --encoding UTF8 --template template0`"
             )
         connection.execute(select(func.pg_advisory_xact_lock(func.hashtext("ninefold migrate"))))
-        command.upgrade(build_alembic_config(connection), "head")
+        try:
+            command.upgrade(build_alembic_config(connection), "head")
+        except CommandError as error:
+            raise ConfigurationError(f"this version cannot migrate the database: {error}") from None
 
 
 def require_current_schema(engine: Engine) -> None:
