@@ -4,6 +4,8 @@ const lightColors = {
   background: "#EFF2F6",
   surface: "#FBFCFE",
   surfaceVariant: "#E2E7EE",
+  floatingSurface: "#FFFFFF",
+  skeleton: "#DCE2EB",
   textPrimary: "#161B24",
   textSecondary: "#566173",
   primary: "#232B39",
@@ -27,6 +29,8 @@ const darkColors: Record<ColorToken, string> = {
   background: "#14171D",
   surface: "#1F242D",
   surfaceVariant: "#2A303B",
+  floatingSurface: "#39414F",
+  skeleton: "#323946",
   textPrimary: "#EAEEF4",
   textSecondary: "#9AA4B5",
   primary: "#EAEEF4",
@@ -60,13 +64,13 @@ export const themes: Record<ColorScheme, Theme> = {
     scheme: "light",
     colors: lightColors,
     highlightColors: { yellow: "#FDE68A", blue: "#BFDBFE", green: "#BBF0CF" },
-    avatarColors: ["#DDD3F8", "#CFDDF9", "#F6D3E3", "#CBE8DA", "#F7DACB", "#C9E7E6"],
+    avatarColors: ["#F6D3E3", "#CFDDF9", "#DDD3F8", "#CBE8DA", "#F7DACB", "#C9E7E6"],
   },
   dark: {
     scheme: "dark",
     colors: darkColors,
     highlightColors: { yellow: "#6A5410", blue: "#1F4B8F", green: "#17593A" },
-    avatarColors: ["#352C5C", "#22355C", "#4A2A42", "#1D3F37", "#4B3229", "#1B3E44"],
+    avatarColors: ["#4A2A42", "#22355C", "#352C5C", "#1D3F37", "#4B3229", "#1B3E44"],
   },
 };
 
@@ -155,6 +159,7 @@ export const radii = { badge: 6, row: 10, card: 14, sheet: 20, full: 999 } as co
 export const sizes = {
   touchTarget: 48,
   chip: 36,
+  segment: 44,
   field: 52,
   row: 52,
   focusRing: 2,
@@ -162,7 +167,14 @@ export const sizes = {
   maxFormWidth: 480,
 } as const;
 
-export const iconSizes = { small: 16, medium: 20, large: 24, status: 32, cover: 64 } as const;
+export const iconSizes = {
+  tiny: 14,
+  small: 16,
+  medium: 20,
+  large: 24,
+  status: 32,
+  cover: 64,
+} as const;
 
 export const appIconSizes = { inline: 24, result: 32, row: 40, tile: 48, sheet: 64 } as const;
 
@@ -172,7 +184,7 @@ export const opacities = { pressed: 0.6, disabled: 0.4 } as const;
 
 export const shadows = {
   raised: "0 4px 14px rgba(22, 27, 36, 0.07)",
-  floating: "0 8px 24px rgba(10, 13, 18, 0.2)",
+  floating: "0 6px 24px rgba(10, 13, 18, 0.24)",
 } as const;
 
 export const motion = {

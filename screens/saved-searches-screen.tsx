@@ -88,7 +88,7 @@ function SavedSearchList(): ReactElement {
   return (
     <>
       {!canEdit && (
-        <ScreenBanner icon="offline" message="You're offline. Reconnect to rename or delete." />
+        <ScreenBanner icon="offline" message="You're offline. Reconnect to edit these." />
       )}
       <FlatList
         testID="saved-search-list"

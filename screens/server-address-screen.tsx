@@ -31,10 +31,7 @@ export function ServerAddressScreen(): ReactElement {
   }
 
   return (
-    <AuthLayout
-      title="Connect to your organisation"
-      subtitle="Ninefold runs on your organisation's own server."
-    >
+    <AuthLayout title="Connect to your organisation" subtitle="Tell Ninefold where your server is.">
       <TextField
         label="Server address"
         placeholder="ninefold.example.com"

@@ -47,7 +47,7 @@ export function SettingsScreen(): ReactElement {
     <ScreenLayout>
       <TabTitle title="Settings" />
       {!isOnline && (
-        <ScreenBanner icon="offline" message="You're offline. Changes sync when you reconnect." />
+        <ScreenBanner icon="offline" message="You're offline. Changes will sync later." />
       )}
       {isStorageFull && (
         <ScreenBanner message="Your phone is out of space. Keep Ninefold open until your changes sync." />

@@ -30,7 +30,7 @@ export function Button({
   style,
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
-  const { background, foreground } = toneColors[tone];
+  const { background, foreground } = toneColors[isDisabled ? "neutral" : tone];
 
   function handlePress(): void {
     if (!isBusy) onPress();

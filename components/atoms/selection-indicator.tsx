@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Icon } from "@/components/ui/icon";
-import { radii } from "@/constants/theme";
+import { iconSizes, radii } from "@/constants/theme";
 import { useTheme } from "@/contexts/theme-context";
 
 type SelectionIndicatorProps = { isSelected: boolean };
@@ -16,7 +16,7 @@ export function SelectionIndicator({ isSelected }: SelectionIndicatorProps): Rea
 
   return (
     <View style={[styles.circle, { backgroundColor: colors.primary }]}>
-      <Icon name="check" size={14} color="onPrimary" isFilled />
+      <Icon name="check" size={iconSizes.tiny} color="onPrimary" isFilled />
     </View>
   );
 }

@@ -44,7 +44,5 @@ export function SkeletonBlock({
 }: SkeletonBlockProps): ReactElement {
   const { colors } = useTheme();
 
-  return (
-    <View style={{ width, height, borderRadius: radius, backgroundColor: colors.surfaceVariant }} />
-  );
+  return <View style={{ width, height, borderRadius: radius, backgroundColor: colors.skeleton }} />;
 }

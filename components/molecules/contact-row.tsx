@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
 
 import { AppText } from "@/components/atoms/app-text";
 import { Avatar } from "@/components/atoms/avatar";
@@ -24,7 +25,7 @@ export function ContactRow({ contact, isSelected, onToggle }: ContactRowProps): 
       trailing={<SelectionIndicator isSelected={isSelected} />}
       onPress={() => onToggle(contact)}
     >
-      <AppText variant="rowTitle" numberOfLines={2}>
+      <AppText variant="rowTitle" numberOfLines={2} style={styles.name}>
         {contact.name}
       </AppText>
       {contact.email ? (
@@ -35,3 +36,8 @@ export function ContactRow({ contact, isSelected, onToggle }: ContactRowProps): 
     </ListRow>
   );
 }
+
+const styles = StyleSheet.create({
+  // Keeps a right-to-left name beside its avatar.
+  name: { textAlign: "left" },
+});

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { AppIcon } from "@/components/atoms/app-icon";
 import { AppText } from "@/components/atoms/app-text";
+import { GroupHeading } from "@/components/molecules/group-heading";
 import { Icon } from "@/components/ui/icon";
 import { appIconSizes, iconSizes, radii, sizes, spacing, typography } from "@/constants/theme";
 import { useTheme } from "@/contexts/theme-context";
@@ -12,8 +13,6 @@ import { ALL_APPS_LABEL } from "@/lib/format/labels";
 import type { AppId, SuiteApp } from "@/lib/types";
 
 const LABEL = "Default app";
-/** Ends halfway through an option, which shows that the menu scrolls. */
-const MENU_HEIGHT = 7.5 * sizes.touchTarget;
 
 type AppOption = { id: AppId | "all"; name: string };
 
@@ -45,7 +44,9 @@ export function DefaultAppPicker({ apps, value, onChange }: DefaultAppPickerProp
       onChange={(option: AppOption) => onChange(option.id)}
       autoScroll={false}
       inverted={false}
-      maxHeight={MENU_HEIGHT}
+      // Centred, every option fits on a small phone. Anchored to the row, only five do.
+      mode="modal"
+      flatListProps={{ ListHeaderComponent: MenuHeading }}
       activeColor={colors.surfaceVariant}
       backgroundColor={colors.backdrop}
       renderLeftIcon={() => (
@@ -53,7 +54,7 @@ export function DefaultAppPicker({ apps, value, onChange }: DefaultAppPickerProp
           <AppText variant="label">{LABEL}</AppText>
         </View>
       )}
-      renderRightIcon={() => <Icon name="expand" size={iconSizes.small} color="textSecondary" />}
+      renderRightIcon={() => <Icon name="expand" size={iconSizes.tiny} color="textSecondary" />}
       renderItem={renderOption}
       selectedTextProps={{ numberOfLines: 1 }}
       selectedTextStyle={[styles.value, { color: colors.textSecondary }]}
@@ -61,9 +62,17 @@ export function DefaultAppPicker({ apps, value, onChange }: DefaultAppPickerProp
       style={[styles.row, { backgroundColor: colors.surface }]}
       containerStyle={[
         styles.menu,
-        { backgroundColor: colors.surface, marginBottom: insets.bottom + spacing.lg },
+        { backgroundColor: colors.surface, marginBottom: insets.bottom + spacing.sm },
       ]}
     />
+  );
+}
+
+function MenuHeading(): ReactElement {
+  return (
+    <View style={styles.heading}>
+      <GroupHeading title={LABEL} />
+    </View>
   );
 }
 
@@ -84,6 +93,7 @@ const styles = StyleSheet.create({
   label: { justifyContent: "center", maxWidth: "50%", minHeight: sizes.row },
   value: { ...typography.paragraph, marginHorizontal: spacing.md, textAlign: "right" },
   menu: { overflow: "hidden", borderWidth: 0, borderRadius: radii.card },
+  heading: { paddingHorizontal: spacing.sm },
   option: {
     flexDirection: "row",
     alignItems: "center",

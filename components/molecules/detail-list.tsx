@@ -28,7 +28,7 @@ export function DetailList({ details }: DetailListProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.lg, padding: spacing.lg },
+  card: { gap: spacing.lg, paddingHorizontal: spacing.md, paddingVertical: spacing.lg },
   row: {
     flexDirection: "row",
     flexWrap: "wrap",

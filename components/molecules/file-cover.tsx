@@ -48,7 +48,7 @@ export function FileCover(coverProps: FileCoverProps): ReactElement {
 export function FileCoverSkeleton(): ReactElement {
   const { colors } = useTheme();
 
-  return <View style={[styles.cover, { backgroundColor: colors.surfaceVariant }]} />;
+  return <View style={[styles.cover, { backgroundColor: colors.skeleton }]} />;
 }
 
 function FileCoverContent({

@@ -26,7 +26,7 @@ export function LoadFailureView({ status, subject, onRetry }: LoadFailureViewPro
     <StatusView
       icon="warning"
       title={`Couldn't load ${subject}`}
-      message="Check your connection, or try again in a moment."
+      message="Check your connection and try again."
       action={action}
     />
   );

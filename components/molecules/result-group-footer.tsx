@@ -40,7 +40,7 @@ export function ResultGroupFooter({
           >
             {hasFailed ? FAILURE_MESSAGE : "Show more"}
           </AppText>
-          {moreStatus === "available" && <Icon name="expand" size={iconSizes.small} />}
+          {moreStatus === "available" && <Icon name="expand" size={iconSizes.tiny} />}
           {isLoading && <ActivityIndicator color={colors.textPrimary} />}
         </Touchable>
       )}

@@ -64,7 +64,7 @@ function ResultGroupSkeleton(): ReactElement {
 
 const styles = StyleSheet.create({
   rows: { gap: spacing.xs },
-  results: { flex: 1, overflow: "hidden", paddingHorizontal: spacing.lg },
+  results: { flex: 1, overflow: "hidden", marginTop: -spacing.sm, paddingHorizontal: spacing.lg },
   row: { flexDirection: "row", gap: spacing.md, padding: spacing.md, borderRadius: radii.row },
   lines: { flex: 1, gap: spacing.sm, paddingTop: spacing.xs },
 });

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { AppIcon } from "@/components/atoms/app-icon";
 import { AppText } from "@/components/atoms/app-text";
@@ -32,6 +32,7 @@ export function SavedSearchRow({
   ...rowProps
 }: SavedSearchRowProps): ReactElement {
   const isLargeText = useIsLargeText();
+  const lineCount = isLargeText ? 4 : 2;
   const summary = joinDetails(
     `“${savedSearch.query}”`,
     formatFilterSummary(savedSearch, apps) || ALL_APPS_LABEL,
@@ -43,20 +44,30 @@ export function SavedSearchRow({
       testID="saved-search"
       aria-label={joinLabels(savedSearch.name, summary, newMatchLabel)}
       leading={<AppIcon appId={savedSearch.filters.appIds[0] ?? "all"} size={appIconSizes.row} />}
-      trailing={newMatchLabel ? <Badge label={newMatchLabel} /> : <DisclosureIndicator />}
+      trailing={
+        newMatchLabel && !isLargeText ? <Badge label={newMatchLabel} /> : <DisclosureIndicator />
+      }
       style={styles.row}
       {...rowProps}
     >
-      <AppText variant="rowTitle" numberOfLines={isLargeText ? 4 : 2}>
+      <AppText variant="rowTitle" numberOfLines={lineCount} style={styles.text}>
         {savedSearch.name}
       </AppText>
-      <AppText color="textSecondary" numberOfLines={isLargeText ? 3 : 1}>
+      <AppText color="textSecondary" numberOfLines={lineCount} style={styles.text}>
         {summary}
       </AppText>
+      {newMatchLabel !== undefined && isLargeText && (
+        <View style={styles.stackedBadge}>
+          <Badge label={newMatchLabel} />
+        </View>
+      )}
     </ListRow>
   );
 }
 
 const styles = StyleSheet.create({
+  // Keeps right-to-left text beside the icon.
+  text: { textAlign: "left" },
+  stackedBadge: { alignSelf: "flex-start", paddingTop: spacing.xs },
   row: { paddingVertical: spacing.md },
 });

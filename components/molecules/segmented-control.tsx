@@ -24,6 +24,8 @@ export function SegmentedControl<Value>({
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
   const { colors } = useTheme();
+  // Four segments fit on a small phone only with less padding.
+  const paddingHorizontal = options.length > 3 ? spacing.sm : spacing.md;
 
   return (
     <View
@@ -41,7 +43,11 @@ export function SegmentedControl<Value>({
             aria-checked={isSelected}
             hitSlop={{ top: CHIP_HIT_SLOP, bottom: CHIP_HIT_SLOP }}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && { backgroundColor: colors.primary }]}
+            style={[
+              styles.segment,
+              { paddingHorizontal },
+              isSelected && { backgroundColor: colors.primary },
+            ]}
           >
             <AppText variant="control" color={isSelected ? "onPrimary" : "textSecondary"}>
               {option.label}
@@ -65,9 +71,8 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: "center",
     justifyContent: "center",
-    minWidth: sizes.touchTarget,
+    minWidth: sizes.segment,
     minHeight: sizes.chip,
-    paddingHorizontal: spacing.sm,
     borderRadius: radii.row - TRACK_PADDING,
   },
 });

@@ -52,5 +52,5 @@ const styles = StyleSheet.create({
   content: { alignItems: "center", gap: spacing.sm },
   iconFrame: { padding: spacing.xl, marginBottom: spacing.md, borderRadius: radii.sheet },
   text: { alignSelf: "stretch", textAlign: "center" },
-  action: { minWidth: 148, maxWidth: "100%", marginTop: spacing.lg },
+  action: { minWidth: 168, maxWidth: "100%", marginTop: spacing.lg },
 });

@@ -1,5 +1,5 @@
 import { type ReactElement, useEffect, useRef } from "react";
-import type { ScrollView } from "react-native";
+import { type LayoutRectangle, type ScrollView, useWindowDimensions } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 
 import { Chip } from "@/components/atoms/chip";
@@ -9,9 +9,6 @@ import { appColors, iconSizes } from "@/constants/theme";
 import { formatMatchCount, formatResultCount } from "@/lib/format/counts";
 import type { AppId, SuiteApp } from "@/lib/types";
 
-/** The distance from the leading edge at which the selected chip comes to rest. */
-const SELECTED_CHIP_INSET = 96;
-
 type AppFilterChipsProps = {
   apps: SuiteApp[];
   /** Null selects All. */
@@ -20,7 +17,7 @@ type AppFilterChipsProps = {
   onSelect: (appId: AppId | null) => void;
 };
 
-/** All, then one chip for each app. The row scrolls to keep the selected chip in view. */
+/** All, then one chip for each app. The row scrolls to centre the selected chip. */
 export function AppFilterChips({
   apps,
   selectedAppId,
@@ -28,6 +25,7 @@ export function AppFilterChips({
   onSelect,
 }: AppFilterChipsProps): ReactElement {
   const isMotionReduced = useReducedMotion();
+  const { width: rowWidth } = useWindowDimensions();
   const rowRef = useRef<ScrollView>(null);
   const scrollOffsetsRef = useRef(new Map<AppId | null, number>());
 
@@ -38,8 +36,8 @@ export function AppFilterChips({
     });
   }, [selectedAppId, isMotionReduced]);
 
-  function handleChipLayout(appId: AppId, chipOffset: number): void {
-    const x = Math.max(0, chipOffset - SELECTED_CHIP_INSET);
+  function handleChipLayout(appId: AppId, layout: LayoutRectangle): void {
+    const x = Math.max(0, layout.x + (layout.width - rowWidth) / 2);
     scrollOffsetsRef.current.set(appId, x);
     if (appId === selectedAppId) rowRef.current?.scrollTo({ x, animated: false });
   }
@@ -67,7 +65,7 @@ export function AppFilterChips({
             }
             isSelected={isSelected}
             onPress={() => onSelect(id)}
-            onLayout={(event) => handleChipLayout(id, event.nativeEvent.layout.x)}
+            onLayout={(event) => handleChipLayout(id, event.nativeEvent.layout)}
           />
         );
       })}

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { AppLogo } from "@/components/atoms/app-logo";
 import { AppText } from "@/components/atoms/app-text";
@@ -7,18 +7,25 @@ import { ScreenLayout, ScreenScrollView } from "@/components/organisms/screen-la
 import { sizes, spacing } from "@/constants/theme";
 import { useKeyboardHeight } from "@/hooks/use-keyboard-height";
 
+/** The height of the smallest supported screen. A quarter of any extra height goes above the logo. */
+const MIN_WINDOW_HEIGHT = 568;
+
 type AuthLayoutProps = { title: string; subtitle: string; children: ReactNode; footer?: ReactNode };
 
 /** The logo, a title and a form, for the screens that come before sign-in. */
 export function AuthLayout({ title, subtitle, children, footer }: AuthLayoutProps): ReactElement {
   // The introduction gives way to the keyboard, which would otherwise cover the submit button.
   const isKeyboardOpen = useKeyboardHeight() > 0;
+  const extraHeight = Math.max(0, useWindowDimensions().height - MIN_WINDOW_HEIGHT);
 
   return (
     <ScreenLayout>
       <ScreenScrollView contentContainerStyle={styles.content}>
-        <View style={styles.topSpacer} />
-        {!isKeyboardOpen && <AppLogo />}
+        {!isKeyboardOpen && (
+          <View style={{ paddingTop: spacing.md + extraHeight / 4 }}>
+            <AppLogo />
+          </View>
+        )}
         <View style={styles.introduction}>
           <AppText role="heading" variant="largeTitle">
             {title}
@@ -30,7 +37,6 @@ export function AuthLayout({ title, subtitle, children, footer }: AuthLayoutProp
           )}
         </View>
         <View style={styles.form}>{children}</View>
-        <View style={styles.bottomSpacer} />
         {footer}
       </ScreenScrollView>
     </ScreenLayout>
@@ -44,8 +50,6 @@ const styles = StyleSheet.create({
     maxWidth: sizes.maxFormWidth,
     paddingHorizontal: spacing.xxl,
   },
-  topSpacer: { flexGrow: 1, minHeight: spacing.md },
-  bottomSpacer: { flexGrow: 2 },
   introduction: { gap: spacing.xs, paddingTop: spacing.lg, paddingBottom: spacing.xxxl },
-  form: { gap: spacing.xl },
+  form: { flexGrow: 1, gap: spacing.xl },
 });

@@ -36,7 +36,7 @@ export function FilterBar({
         <AppText variant="control" numberOfLines={1} style={styles.shrinkable}>
           {peopleLabel ?? "People"}
         </AppText>
-        <Icon name="expand" size={iconSizes.small} />
+        <Icon name="expand" size={iconSizes.tiny} />
       </Touchable>
       <Touchable
         aria-label={

@@ -31,7 +31,7 @@ export class RenderErrorBoundary extends Component<
         <StatusView
           icon="warning"
           title="Ninefold hit a problem"
-          message="Your saved searches and settings aren't affected."
+          message="Your searches and settings are safe."
           action={{ label: "Reload", onPress: () => this.setState({ hasFailed: false }) }}
         />
       </ScreenLayout>

@@ -48,10 +48,12 @@ export function ResultList({
 }: ResultListProps): ReactElement {
   const insets = useSafeAreaInsets();
   const listRef = useRef<FlatList<ListEntry>>(null);
+  // A new sort order changes the first item and not the key.
+  const firstItemId = groups[0]?.items[0]?.id;
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [searchKey]);
+  }, [searchKey, firstItemId]);
 
   function renderEntry({ item: entry }: ListRenderItemInfo<ListEntry>): ReactElement {
     switch (entry.kind) {
@@ -100,5 +102,6 @@ function ResultGroupHeading({ group: { app, matchCount } }: { group: ResultGroup
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.lg },
+  // The first heading needs less space above it than the later ones.
+  content: { marginTop: -spacing.sm, paddingHorizontal: spacing.lg },
 });

@@ -1,4 +1,3 @@
-import { BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -13,6 +12,7 @@ type SheetFormProps = {
   resetAction: LabelledAction;
   /** Stays above the scrolling content. */
   header?: ReactNode;
+  /** A scroll view or a list, which takes the remaining height. */
   children: ReactNode;
   /** Stays below the scrolling content and above the keyboard. */
   footer: ReactNode;
@@ -43,12 +43,7 @@ export function SheetForm({
         </View>
         {header}
       </View>
-      <BottomSheetScrollView
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.section}
-      >
-        {children}
-      </BottomSheetScrollView>
+      {children}
       <View style={[styles.section, styles.footer]}>{footer}</View>
     </View>
   );

@@ -34,6 +34,7 @@ export function Sheet({ height, onClose, children }: SheetProps): ReactElement {
   useEffect(() => {
     Keyboard.dismiss();
     modalRef.current?.present();
+    return () => Keyboard.dismiss();
   }, []);
 
   function handleDismiss(): void {

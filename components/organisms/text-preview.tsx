@@ -77,7 +77,9 @@ function TextPreviewHeader({
         <View accessible style={[styles.row, styles.author]}>
           <Avatar name={item.ownerName} />
           <View style={styles.shrinkable}>
-            <AppText variant="rowTitle">{item.ownerName}</AppText>
+            <AppText variant="rowTitle" style={styles.authorName}>
+              {item.ownerName}
+            </AppText>
             <AppText variant="numeric" color="textSecondary">
               {formatDateTime(item.modifiedAt)}
             </AppText>
@@ -116,6 +118,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
   byline: { flexWrap: "wrap", justifyContent: "space-between" },
   author: { gap: spacing.md, maxWidth: "100%" },
+  authorName: { textAlign: "left" },
   comments: {
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,

@@ -6,7 +6,7 @@ import Toast, { type ToastConfig, type ToastConfigParams } from "react-native-to
 
 import { AppText } from "@/components/atoms/app-text";
 import { type LabelledAction, TextButton } from "@/components/atoms/text-button";
-import { Icon, type IconName } from "@/components/ui/icon";
+import { Icon } from "@/components/ui/icon";
 import { motion, radii, shadows, sizes, spacing } from "@/constants/theme";
 import { useTheme } from "@/contexts/theme-context";
 
@@ -15,7 +15,7 @@ const ACTION_TOAST_DURATION_MS = 8000;
 /** Clears the tab bar and Preview's buttons. */
 const BOTTOM_OFFSET = 80;
 
-type ToastContent = { message: string; icon: IconName; action?: LabelledAction };
+type ToastContent = { message: string; isError: boolean; action?: LabelledAction };
 
 function showToast(content: ToastContent): void {
   AccessibilityInfo.announceForAccessibility(content.message);
@@ -27,15 +27,15 @@ function showToast(content: ToastContent): void {
 }
 
 export function showConfirmationToast(message: string, action?: LabelledAction): void {
-  showToast({ message, icon: "success", action });
+  showToast({ message, isError: false, action });
 }
 
 /** Shows nothing for a null `message`, which `formatError` returns for a cancelled request. */
 export function showErrorToast(message: string | null): void {
-  if (message) showToast({ message, icon: "alert" });
+  if (message) showToast({ message, isError: true });
 }
 
-function ToastMessage({ message, icon, action }: ToastContent): ReactElement {
+function ToastMessage({ message, isError, action }: ToastContent): ReactElement {
   const { colors } = useTheme();
 
   function handleActionPress(): void {
@@ -44,12 +44,16 @@ function ToastMessage({ message, icon, action }: ToastContent): ReactElement {
   }
 
   return (
-    <View style={[styles.toast, { backgroundColor: colors.primary }]}>
-      <Icon name={icon} color="onPrimary" />
-      <AppText variant="control" color="onPrimary" style={styles.message}>
+    <View style={[styles.toast, { backgroundColor: colors.floatingSurface }]}>
+      <Icon
+        name={isError ? "alert" : "success"}
+        color={isError ? "errorText" : "successText"}
+        isFilled
+      />
+      <AppText variant="control" style={styles.message}>
         {message}
       </AppText>
-      {action && <TextButton label={action.label} color="onPrimary" onPress={handleActionPress} />}
+      {action && <TextButton label={action.label} onPress={handleActionPress} />}
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import { test } from "./support/capture";
-import { FIFTY_SAVED_SEARCHES, LONG_SEARCH_NAME } from "./support/content";
+import { FIFTY_SAVED_SEARCHES, LONG_SEARCH_NAME, SAVED_SEARCHES } from "./support/content";
 import { stubError, stubPendingResponse, stubResponse } from "./support/routes";
 import { ACCOUNTS, scrollUntilVisible, signInAsMember } from "./support/steps";
 import { getButton, openApp, openTab, submitSignIn } from "../support/app";
@@ -15,7 +15,7 @@ test("editing saved searches", async ({ page, context, capture }) => {
   await capture("saved-swiped", getButton(page, /^Rename/));
 
   await context.setOffline(true);
-  await capture("saved-offline", "Reconnect to rename");
+  await capture("saved-offline", "Reconnect to edit");
 
   await context.setOffline(false);
   await getButton(page, /^Rename/).click();
@@ -27,6 +27,7 @@ test("editing saved searches", async ({ page, context, capture }) => {
 
   await getButton(page, "Cancel").click();
   await stubResponse(page, "/saved-searches/Onboarding", {});
+  await stubResponse(page, "/saved-searches", SAVED_SEARCHES.toSpliced(3, 1));
   await swipeLeft(rows.nth(3));
   await getButton(page, "Delete Onboarding").click();
   await capture("saved-undo", "Undo");

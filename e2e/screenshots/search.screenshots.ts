@@ -20,6 +20,9 @@ test("first search", async ({ page, context, capture }) => {
   await getSearchField(page).fill("b");
   await capture("search-too-short", "Type at least");
 
+  await getSearchField(page).fill("budget ".repeat(30));
+  await capture("search-too-long", "Shorten your search");
+
   await getSearchField(page).fill("zeppelin");
   await capture("search-nothing-found", "Nothing found");
 

@@ -87,7 +87,7 @@ test("feedback", async ({ page, context, capture }) => {
   await getButton(page, "Back").click();
   await page.getByText(/^Ninefold \d/).scrollIntoViewIfNeeded();
   await page.getByText("We'll send it").waitFor({ state: "hidden" });
-  await capture("settings-offline", "Changes sync");
+  await capture("settings-offline", "Changes will sync");
 
   await getButton(page, "Sign out").click();
   await capture("settings-sign-out", "Sign out anyway");

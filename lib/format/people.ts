@@ -10,10 +10,15 @@ function getFirstCodePoint(word = ""): string {
   return Array.from(word)[0] ?? "";
 }
 
-/** The first letters of the first and last words of `name`. */
+/**
+ * The first letters of the first and last words of `name`. A script without capitals, such as
+ * Arabic or Japanese, gets one letter, because two would read as a word.
+ */
 export function getInitials(name: string): string {
   const [firstWord, ...otherWords] = splitWords(name);
-  return (getFirstCodePoint(firstWord) + getFirstCodePoint(otherWords.at(-1))).toUpperCase();
+  const firstInitial = getFirstCodePoint(firstWord).toUpperCase();
+  if (firstInitial === firstInitial.toLowerCase()) return firstInitial;
+  return firstInitial + getFirstCodePoint(otherWords.at(-1)).toUpperCase();
 }
 
 function getPartOfDay(hour: number): string {

@@ -1,3 +1,4 @@
+import { BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -40,56 +41,59 @@ export function MoreFiltersForm({ onClose }: MoreFiltersFormProps): ReactElement
       footer={<Button label="Show results" isDisabled={isRangeInvalid} onPress={handleApply} />}
       onClose={onClose}
     >
-      <GroupHeading title="Date" />
-      <SegmentedControl
-        label="Date"
-        options={DATE_RANGE_OPTIONS}
-        value={draft.dateRange}
-        onChange={(dateRange) => update({ dateRange })}
-      />
-      {draft.dateRange === "custom" && (
-        <DateRangePicker
-          range={{ from: draft.from, to: draft.to }}
-          isInvalid={isRangeInvalid}
-          onChange={update}
+      <BottomSheetScrollView contentContainerStyle={styles.content}>
+        <GroupHeading title="Date" />
+        <SegmentedControl
+          label="Date"
+          options={DATE_RANGE_OPTIONS}
+          value={draft.dateRange}
+          onChange={(dateRange) => update({ dateRange })}
         />
-      )}
-      <GroupHeading title="Type" />
-      <View role="radiogroup" aria-label="Type" style={styles.chips}>
-        <Chip
-          label="Any"
-          isSelected={draft.itemType === null}
-          onPress={() => update({ itemType: null })}
-        />
-        {itemTypes.map((itemType) => (
+        {draft.dateRange === "custom" && (
+          <DateRangePicker
+            range={{ from: draft.from, to: draft.to }}
+            isInvalid={isRangeInvalid}
+            onChange={update}
+          />
+        )}
+        <GroupHeading title="Type" />
+        <View role="radiogroup" aria-label="Type" style={styles.chips}>
           <Chip
-            key={itemType}
-            label={ITEM_TYPE_LABELS[itemType]}
-            isSelected={draft.itemType === itemType}
-            onPress={() => update({ itemType })}
+            label="Any"
+            isSelected={draft.itemType === null}
+            onPress={() => update({ itemType: null })}
           />
-        ))}
-      </View>
-      <View style={styles.rows}>
-        <PreferenceSwitch
-          label="Only items I own"
-          isOn={draft.ownedByMe}
-          onChange={(ownedByMe) => update({ ownedByMe })}
-        />
-        <PreferenceControl label="Sort by">
-          <SegmentedControl
-            label="Sort by"
-            options={SORT_OPTIONS}
-            value={draft.sort}
-            onChange={(sort) => update({ sort })}
+          {itemTypes.map((itemType) => (
+            <Chip
+              key={itemType}
+              label={ITEM_TYPE_LABELS[itemType]}
+              isSelected={draft.itemType === itemType}
+              onPress={() => update({ itemType })}
+            />
+          ))}
+        </View>
+        <View style={styles.rows}>
+          <PreferenceSwitch
+            label="Only items I own"
+            isOn={draft.ownedByMe}
+            onChange={(ownedByMe) => update({ ownedByMe })}
           />
-        </PreferenceControl>
-      </View>
+          <PreferenceControl label="Sort by">
+            <SegmentedControl
+              label="Sort by"
+              options={SORT_OPTIONS}
+              value={draft.sort}
+              onChange={(sort) => update({ sort })}
+            />
+          </PreferenceControl>
+        </View>
+      </BottomSheetScrollView>
     </SheetForm>
   );
 }
 
 const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.lg },
   chips: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
   rows: { gap: spacing.xs, paddingTop: spacing.xxl },
 });

@@ -15,7 +15,7 @@ export function NothingFound({ query }: NothingFoundProps): ReactElement {
       message={
         hasFilters
           ? "Your filters may be hiding it. Try all apps, anyone and any time."
-          : "No filters are on. Check the spelling, or try fewer words."
+          : "No filters are on. Try fewer or other words."
       }
       action={{ label: "Clear filters", onPress: clearFilters, isDisabled: !hasFilters }}
     />

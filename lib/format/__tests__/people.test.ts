@@ -4,7 +4,8 @@ it.each([
   ["Maya Okafor", "MO"],
   ["  chloé de la tour ", "CT"],
   ["Finance", "F"],
-  ["𠮷田 愛子", "𠮷愛"],
+  ["𠮷田 愛子", "𠮷"],
+  ["نور حداد", "ن"],
   ["", ""],
 ])("abbreviates %j to %j", (name, expected) => {
   expect(getInitials(name)).toBe(expected);
