@@ -20,6 +20,10 @@ const config: ExpoConfig = {
     bundleIdentifier: APPLICATION_ID,
     buildNumber: "1",
     icon: { light: "./assets/icon.png", dark: "./assets/icon-dark.png" },
+    // Cleartext HTTP is allowed only on the local network, where development builds find Metro.
+    infoPlist: {
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
     config: { usesNonExemptEncryption: false },
   },
   android: {

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { I18nManager, StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
 
 import { motion, radii } from "@/constants/theme";
@@ -8,7 +8,8 @@ import { useTheme } from "@/contexts/theme-context";
 const TRACK_WIDTH = 48;
 const TRACK_PADDING = 3;
 const THUMB_SIZE = 22;
-const THUMB_OFFSET = TRACK_WIDTH - THUMB_SIZE - 2 * TRACK_PADDING;
+const THUMB_DISTANCE = TRACK_WIDTH - THUMB_SIZE - 2 * TRACK_PADDING;
+const THUMB_OFFSET = I18nManager.isRTL ? -THUMB_DISTANCE : THUMB_DISTANCE;
 
 type SwitchIndicatorProps = { isOn: boolean };
 

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { type AccessibilityActionEvent, StyleSheet, View } from "react-native";
 import { Dropdown } from "react-native-element-dropdown";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -13,6 +13,7 @@ import { ALL_APPS_LABEL } from "@/lib/format/labels";
 import type { AppId, SuiteApp } from "@/lib/types";
 
 const LABEL = "Default app";
+const ADJUST_ACTIONS = [{ name: "increment" }, { name: "decrement" }];
 
 type AppOption = { id: AppId | "all"; name: string };
 
@@ -30,41 +31,57 @@ export function DefaultAppPicker({ apps, value, onChange }: DefaultAppPickerProp
     { id: "all", name: ALL_APPS_LABEL },
     ...apps.map(({ id, name }) => ({ id, name })),
   ];
-  const selectedName = apps.find((app) => app.id === value)?.name ?? ALL_APPS_LABEL;
+  const selectedIndex = options.findIndex((option) => option.id === value);
+  const selectedName = options[selectedIndex]?.name ?? ALL_APPS_LABEL;
 
+  function handleAdjust({ nativeEvent }: AccessibilityActionEvent): void {
+    const option = options[selectedIndex + (nativeEvent.actionName === "increment" ? 1 : -1)];
+    if (option) onChange(option.id);
+  }
+
+  // The dropdown's menu is a single element to VoiceOver, so screen readers adjust the row instead.
   return (
-    <Dropdown
-      testID="default-app"
-      accessibilityLabel={`${LABEL}, ${selectedName}`}
-      data={options}
-      labelField="name"
-      valueField="id"
-      value={value}
-      placeholder={ALL_APPS_LABEL}
-      onChange={(option: AppOption) => onChange(option.id)}
-      autoScroll={false}
-      inverted={false}
-      // Centred, every option fits on a small phone. Anchored to the row, only five do.
-      mode="modal"
-      flatListProps={{ ListHeaderComponent: MenuHeading }}
-      activeColor={colors.surfaceVariant}
-      backgroundColor={colors.backdrop}
-      renderLeftIcon={() => (
-        <View style={styles.label}>
-          <AppText variant="label">{LABEL}</AppText>
-        </View>
-      )}
-      renderRightIcon={() => <Icon name="expand" size={iconSizes.tiny} color="textSecondary" />}
-      renderItem={renderOption}
-      selectedTextProps={{ numberOfLines: 1 }}
-      selectedTextStyle={[styles.value, { color: colors.textSecondary }]}
-      placeholderStyle={[styles.value, { color: colors.textSecondary }]}
-      style={[styles.row, { backgroundColor: colors.surface }]}
-      containerStyle={[
-        styles.menu,
-        { backgroundColor: colors.surface, marginBottom: insets.bottom + spacing.sm },
-      ]}
-    />
+    <View
+      accessible
+      accessibilityRole="adjustable"
+      aria-label={LABEL}
+      aria-valuetext={selectedName}
+      accessibilityActions={ADJUST_ACTIONS}
+      onAccessibilityAction={handleAdjust}
+    >
+      <Dropdown
+        testID="default-app"
+        accessibilityLabel={`${LABEL}, ${selectedName}`}
+        data={options}
+        labelField="name"
+        valueField="id"
+        value={value}
+        placeholder={ALL_APPS_LABEL}
+        onChange={(option: AppOption) => onChange(option.id)}
+        autoScroll={false}
+        inverted={false}
+        // Centred, every option fits on a small phone. Anchored to the row, only five do.
+        mode="modal"
+        flatListProps={{ ListHeaderComponent: MenuHeading }}
+        activeColor={colors.surfaceVariant}
+        backgroundColor={colors.backdrop}
+        renderLeftIcon={() => (
+          <View style={styles.label}>
+            <AppText variant="label">{LABEL}</AppText>
+          </View>
+        )}
+        renderRightIcon={() => <Icon name="expand" size={iconSizes.tiny} color="textSecondary" />}
+        renderItem={renderOption}
+        selectedTextProps={{ numberOfLines: 1 }}
+        selectedTextStyle={[styles.value, { color: colors.textSecondary }]}
+        placeholderStyle={[styles.value, { color: colors.textSecondary }]}
+        style={[styles.row, { backgroundColor: colors.surface }]}
+        containerStyle={[
+          styles.menu,
+          { backgroundColor: colors.surface, marginBottom: insets.bottom + spacing.sm },
+        ]}
+      />
+    </View>
   );
 }
 

@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/atoms/app-text";
 import { HighlightedText } from "@/components/atoms/highlighted-text";
 import { Skeleton } from "@/components/atoms/skeleton";
+import { TableExcerpt } from "@/components/molecules/table-excerpt";
 import { Icon, type IconName } from "@/components/ui/icon";
 import { iconSizes, motion, radii, shadows, spacing } from "@/constants/theme";
 import { useTheme } from "@/contexts/theme-context";
@@ -64,13 +65,23 @@ function FileCoverContent({
   if (thumbnail.status === "loading")
     return <Skeleton label="Loading the thumbnail" style={pageStyle} />;
 
+  const segments = splitHighlights(body, bodyHighlights);
+
+  if (item.type === "spreadsheet" && body.includes("\t")) {
+    return (
+      <View style={[pageStyle, styles.tablePage]}>
+        <TableExcerpt segments={segments} highlightColour={highlightColour} />
+      </View>
+    );
+  }
+
   if (body.trim() !== "") {
     return (
       <View style={pageStyle}>
         <HighlightedText
           variant="footnote"
           color="onPage"
-          segments={splitHighlights(body, bodyHighlights)}
+          segments={segments}
           highlightColour={highlightColour}
         />
       </View>
@@ -123,6 +134,7 @@ const styles = StyleSheet.create({
   },
   portraitPage: { position: "absolute", top: spacing.xxl, width: "72%", borderRadius: radii.badge },
   textPage: { minHeight: "100%", padding: spacing.xl, boxShadow: shadows.raised },
+  tablePage: { width: "90%", padding: 0, paddingTop: spacing.xs },
   wideImage: { width: "90%", borderRadius: radii.badge },
   tallImage: { height: "90%", borderRadius: radii.badge },
 });

@@ -31,7 +31,7 @@ export function RecentSearchRow({
         onPress={onPress}
         style={styles.row}
       >
-        <AppText variant="label" numberOfLines={1}>
+        <AppText variant="label" numberOfLines={2}>
           {query}
           {filterSummary !== "" && <AppText color="textSecondary">{` · ${filterSummary}`}</AppText>}
         </AppText>

@@ -61,6 +61,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     marginTop: spacing.xs,
     paddingStart: appIconSizes.result + 2 * spacing.md,
+    paddingVertical: spacing.sm,
     paddingEnd: spacing.md,
   },
   label: { flexShrink: 1 },

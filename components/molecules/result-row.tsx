@@ -102,6 +102,6 @@ const styles = StyleSheet.create({
   },
   content: { flex: 1, gap: spacing.xxs },
   line: { flexDirection: "row", justifyContent: "space-between", gap: spacing.sm },
-  text: { flexShrink: 1 },
+  text: { flexShrink: 1, minWidth: 0 },
   time: { flexShrink: 0, paddingTop: spacing.xxs },
 });

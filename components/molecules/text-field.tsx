@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/atoms/app-text";
 import { AppTextInput, type AppTextInputProps } from "@/components/atoms/app-text-input";
 import { Card } from "@/components/atoms/card";
-import { FieldError } from "@/components/atoms/field-error";
+import { FieldError } from "@/components/molecules/field-error";
 import { sizes, spacing, typography } from "@/constants/theme";
 import { useTheme } from "@/contexts/theme-context";
 

@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { FieldError } from "@/components/atoms/field-error";
 import { DateField } from "@/components/molecules/date-field";
+import { FieldError } from "@/components/molecules/field-error";
 import { type DayRange, RangeCalendar } from "@/components/molecules/range-calendar";
 import { spacing } from "@/constants/theme";
 

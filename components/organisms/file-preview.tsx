@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from "react-native";
 
 import { AppIcon } from "@/components/atoms/app-icon";
 import { AppText } from "@/components/atoms/app-text";
+import { HighlightedText } from "@/components/atoms/highlighted-text";
 import { Skeleton, SkeletonBlock } from "@/components/atoms/skeleton";
 import { DetailList } from "@/components/molecules/detail-list";
 import { FileCover, FileCoverSkeleton, type Thumbnail } from "@/components/molecules/file-cover";
@@ -10,6 +11,7 @@ import type { PreviewProps } from "@/components/organisms/text-preview";
 import { appIconSizes, radii, spacing } from "@/constants/theme";
 import { formatDateTime } from "@/lib/format/dates";
 import { formatFileSize, formatFileType } from "@/lib/format/files";
+import { splitHighlights } from "@/lib/format/highlights";
 
 type FilePreviewProps = PreviewProps & { thumbnail: Thumbnail };
 
@@ -27,9 +29,13 @@ export function FilePreview({
       <View style={styles.titleRow}>
         <AppIcon appId={item.appId} size={appIconSizes.row} />
         <View style={styles.title}>
-          <AppText selectable role="heading" variant="heading">
-            {item.title}
-          </AppText>
+          <HighlightedText
+            selectable
+            role="heading"
+            variant="heading"
+            segments={splitHighlights(item.title, item.titleHighlights)}
+            highlightColour={highlightColour}
+          />
           <AppText variant="overline" color="textSecondary">
             {appName}
           </AppText>

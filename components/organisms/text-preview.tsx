@@ -81,6 +81,8 @@ function TextPreviewHeader({
               {item.ownerName}
             </AppText>
             <AppText variant="numeric" color="textSecondary">
+              {/* Without the prefix, this would read as the time at which an event starts. */}
+              {item.type === "event" && "Updated "}
               {formatDateTime(item.modifiedAt)}
             </AppText>
           </View>

@@ -11,7 +11,7 @@ import { motion, radii, shadows, sizes, spacing } from "@/constants/theme";
 import { useTheme } from "@/contexts/theme-context";
 
 const TOAST_DURATION_MS = 4000;
-const ACTION_TOAST_DURATION_MS = 8000;
+const ACTION_TOAST_DURATION_MS = 8400;
 /** Clears the tab bar and Preview's buttons. */
 const BOTTOM_OFFSET = 80;
 

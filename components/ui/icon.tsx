@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import { I18nManager, StyleSheet } from "react-native";
 import { AlertCircle } from "reicon-react-native/icons/AlertCircle";
 import { AlertTriangle } from "reicon-react-native/icons/AlertTriangle";
 import { ArrowRightUp } from "reicon-react-native/icons/ArrowRightUp";
@@ -129,6 +129,7 @@ export function Icon({
 }: IconProps): ReactElement {
   const { colors } = useTheme();
   const IconComponent = ICON_COMPONENTS[name];
+  const isMirrored = I18nManager.isRTL && (name === "back" || name === "forward");
 
   return (
     <IconComponent
@@ -136,11 +137,12 @@ export function Icon({
       size={size}
       color={tintColor ?? colors[color]}
       weight={isFilled ? "Filled" : "Outline"}
-      style={styles.icon}
+      style={[styles.icon, isMirrored && styles.mirrored]}
     />
   );
 }
 
 const styles = StyleSheet.create({
   icon: { flexShrink: 0 },
+  mirrored: { transform: [{ scaleX: -1 }] },
 });

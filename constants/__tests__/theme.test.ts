@@ -28,6 +28,7 @@ describe.each(Object.values(themes))(
       ["textSecondary", "surfaceVariant"],
       ["errorText", "background"],
       ["errorText", "surface"],
+      ["textPrimary", "floatingSurface"],
       ["onPage", "page"],
       ...Object.values(toneColors).map(({ foreground, background }) => [foreground, background]),
     ])("gives %s on %s AA contrast", (foreground, background) => {

@@ -31,6 +31,14 @@ const ARCHIVE = buildItem(4, {
   fileSize: 48_200_000,
   ownerName: LONG_NAME,
 });
+const SPREADSHEET = buildItem(5, {
+  appId: "sheets",
+  type: "spreadsheet",
+  title: "Depot costs.csv",
+  mimeType: "text/csv",
+  fileSize: 997,
+});
+const EVENT = buildItem(6, { appId: "meetings", type: "event", title: "Q1 budget review" });
 
 const PREVIEWS = {
   "preview-long-text": buildPreview(LONG_ITEM, LONG_ITEM.snippet, true),
@@ -41,6 +49,14 @@ const PREVIEWS = {
     "Book trains two weeks ahead, and charge them to your team's budget.\n\n".repeat(8),
   ),
   "preview-file-icon": buildPreview(ARCHIVE, ""),
+  "preview-spreadsheet": buildPreview(
+    SPREADSHEET,
+    "2027 budget\nDepot\tPlanned\tSpent\tOwner\tNotes\n" +
+      "Leeds\t136000\t124000\tGwen Pritchard\tFit-out\nRotterdam\t412000\t\tAiko Tanaka\n".repeat(
+        8,
+      ),
+  ),
+  "preview-event": buildPreview(EVENT, "12 Jan 2027, 14:00\nBoardroom\n\nBring your draft."),
 };
 
 async function showStubbedResults(page: Page): Promise<void> {

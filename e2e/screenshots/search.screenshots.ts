@@ -64,7 +64,7 @@ test("slow search", async ({ page, capture }) => {
   await capture("search-slow", "Search is taking longer than usual");
 });
 
-test("failed search", async ({ page, capture }) => {
+test("failed search", async ({ page, context, capture }) => {
   await signInAsMember(page);
   await runSearch(page, QUERY);
   await stubError(page, "/search");
@@ -76,6 +76,9 @@ test("failed search", async ({ page, capture }) => {
 
   await getSearchField(page).fill(QUERY);
   await capture("search-outdated", "may be outdated");
+
+  await context.setOffline(true);
+  await capture("search-outdated-offline", "offline. These results");
 });
 
 test("star", async ({ page, capture }) => {

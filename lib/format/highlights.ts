@@ -23,14 +23,25 @@ export function splitHighlights(text: string, highlights: Highlight[]): TextSegm
   return segments;
 }
 
-/** Groups `segments` into paragraphs, which blank lines separate. */
-export function splitParagraphs(segments: TextSegment[]): TextSegment[][] {
-  const paragraphs: TextSegment[][] = [[]];
+function splitSegments(segments: TextSegment[], separator: RegExp): TextSegment[][] {
+  const groups: TextSegment[][] = [[]];
   for (const { text, isHighlighted } of segments) {
-    text.split(/\r?\n\s*\n/).forEach((part, index) => {
-      if (index > 0) paragraphs.push([]);
-      if (part !== "") paragraphs.at(-1)?.push({ text: part, isHighlighted });
+    text.split(separator).forEach((part, index) => {
+      if (index > 0) groups.push([]);
+      if (part !== "") groups.at(-1)?.push({ text: part, isHighlighted });
     });
   }
-  return paragraphs.filter((paragraph) => paragraph.length > 0);
+  return groups;
+}
+
+/** Groups `segments` into paragraphs, which blank lines separate. */
+export function splitParagraphs(segments: TextSegment[]): TextSegment[][] {
+  return splitSegments(segments, /\r?\n\s*\n/).filter((paragraph) => paragraph.length > 0);
+}
+
+/** Groups `segments` into rows at line breaks, and each row into cells at tabs. */
+export function splitTable(segments: TextSegment[]): TextSegment[][][] {
+  return splitSegments(segments, /\r?\n/)
+    .filter((row) => row.length > 0)
+    .map((row) => splitSegments(row, /\t/));
 }

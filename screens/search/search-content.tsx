@@ -1,12 +1,14 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
+import type { LabelledAction } from "@/components/atoms/text-button";
 import { ScreenBanner } from "@/components/molecules/banner";
 import { Hint } from "@/components/molecules/hint";
 import { ResultListSkeleton } from "@/components/molecules/row-skeleton";
 import { StatusView } from "@/components/molecules/status-view";
 import { QUERY_LENGTH } from "@/constants/limits";
 import { spacing } from "@/constants/theme";
+import { useIsOnline } from "@/hooks/use-is-online";
 import { useSearchResults } from "@/hooks/use-search-results";
 import { formatError } from "@/lib/format/errors";
 import { NothingFound } from "@/screens/search/nothing-found";
@@ -59,9 +61,7 @@ export function SearchContent(): ReactElement {
       return (
         <>
           {state.isSlow && slowBanner}
-          {state.isOutdated && !state.isSlow && (
-            <ScreenBanner message="These results may be outdated." action={retryAction} />
-          )}
+          {state.isOutdated && !state.isSlow && <OutdatedBanner retryAction={retryAction} />}
           <SearchResults
             query={state.query}
             isCorrected={state.correctedQuery !== null}
@@ -72,6 +72,14 @@ export function SearchContent(): ReactElement {
         </>
       );
   }
+}
+
+function OutdatedBanner({ retryAction }: { retryAction: LabelledAction }): ReactElement {
+  const isOnline = useIsOnline();
+  const message = "These results may be outdated.";
+
+  if (isOnline) return <ScreenBanner message={message} action={retryAction} />;
+  return <ScreenBanner icon="offline" message={`You're offline. ${message}`} />;
 }
 
 function LengthHint({ message }: { message: string }): ReactElement {

@@ -1,3 +1,4 @@
+import { EMPTY_FILTERS } from "@/lib/search/filters";
 import type {
   Contact,
   ItemPreview,
@@ -100,6 +101,7 @@ export const UNUSUAL_ITEMS = [
   JAPANESE_ITEM,
   ARABIC_ITEM,
   buildItem(300, { title: "🎉 budget agreed", snippet: "" }),
+  buildItem(301, { title: "budget_approvals@harbourline.example" }),
 ];
 
 function buildSavedSearch(
@@ -112,16 +114,7 @@ function buildSavedSearch(
     userId: "maya",
     name,
     query,
-    filters: {
-      appIds: [],
-      contactIds: [],
-      dateRange: "any",
-      from: null,
-      to: null,
-      itemType: null,
-      ownedByMe: false,
-      ...filters,
-    },
+    filters: { ...EMPTY_FILTERS, ...filters },
     contacts: filters.contactIds ? [DANIEL] : [],
     createdAt: new Date().toISOString(),
     lastRunAt: null,

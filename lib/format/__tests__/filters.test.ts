@@ -1,16 +1,8 @@
 import { formatFilterSummary } from "@/lib/format/filters";
+import { EMPTY_FILTERS } from "@/lib/search/filters";
 
 const APPS = [{ id: "files", name: "Files" }];
 const CONTACTS = [{ id: "daniel", name: "Daniel Reyes" }];
-const NO_FILTERS = {
-  appIds: [],
-  contactIds: [],
-  dateRange: "any",
-  from: null,
-  to: null,
-  itemType: null,
-  ownedByMe: false,
-};
 
 it.each([
   [{}, ""],
@@ -25,6 +17,6 @@ it.each([
   [{ itemType: "image", ownedByMe: true }, "Image · Mine"],
 ])("summarises %j as %j", (filters, expected) => {
   expect(
-    formatFilterSummary({ filters: { ...NO_FILTERS, ...filters }, contacts: CONTACTS }, APPS),
+    formatFilterSummary({ filters: { ...EMPTY_FILTERS, ...filters }, contacts: CONTACTS }, APPS),
   ).toBe(expected);
 });

@@ -1,4 +1,4 @@
-import { splitHighlights, splitParagraphs } from "@/lib/format/highlights";
+import { splitHighlights, splitParagraphs, splitTable } from "@/lib/format/highlights";
 
 const buildPlain = (text: string) => ({ text, isHighlighted: false });
 const buildMatch = (text: string) => ({ text, isHighlighted: true });
@@ -46,5 +46,17 @@ describe("splitParagraphs", () => {
 
   it("returns no paragraph for an empty text", () => {
     expect(splitParagraphs([])).toEqual([]);
+  });
+});
+
+describe("splitTable", () => {
+  it("keeps an empty cell, so that later cells stay in their columns", () => {
+    expect(splitTable([buildPlain("Travel\t\t"), buildMatch("900")])).toEqual([
+      [[buildPlain("Travel")], [], [buildMatch("900")]],
+    ]);
+  });
+
+  it("omits empty rows", () => {
+    expect(splitTable([buildPlain("Travel\n\nPrint\n")])).toHaveLength(2);
   });
 });
