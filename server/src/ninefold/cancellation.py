@@ -21,7 +21,7 @@ async def cancel_on_disconnect(
 ) -> AsyncIterator[None]:
     """Cancel the statements of `connection` while the client of `request` is disconnected."""
     if await request.is_disconnected():
-        raise ClientDisconnectedError("The client disconnected.")
+        raise ClientDisconnectedError
     finished = asyncio.get_running_loop().create_future()
 
     async def watch_client() -> None:

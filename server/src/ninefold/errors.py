@@ -83,6 +83,9 @@ class ClientDisconnectedError(NinefoldError):
     status_code = 499
     default_code = "client_disconnected"
 
+    def __init__(self) -> None:
+        super().__init__("The client disconnected.")
+
 
 class ServiceUnavailableError(NinefoldError):
     status_code = 503

@@ -92,16 +92,17 @@ def test_statement_is_cancelled_when_its_client_disconnects(create_client, sessi
     headers = [(b"authorization", member.headers["Authorization"].encode())]
     scope = {"type": "http", "method": "GET", "path": "/settings", "query_string": b""}
     client_message = {"type": "http.request"}
+    server_messages = []
     block_settings_requests(session)
 
     async def receive_message():
         return client_message
 
-    async def discard_message(_message):
-        pass
+    async def send_message(message):
+        server_messages.append(message)
 
     with ThreadPoolExecutor() as executor:
-        request = app(scope | {"headers": headers}, receive_message, discard_message)
+        request = app(scope | {"headers": headers}, receive_message, send_message)
         completion = executor.submit(asyncio.run, request)
         try:
             wait_until(lambda: has_blocked_request(session))
@@ -110,6 +111,8 @@ def test_statement_is_cancelled_when_its_client_disconnects(create_client, sessi
             assert not has_blocked_request(session)
         finally:
             session.rollback()
+
+    assert server_messages[0]["status"] == 499
 
 
 def test_unavailable_database_answers_503_with_retry_after(create_client, separate_database_url):

@@ -105,6 +105,12 @@ def test_export_marks_formulas_and_numbers_as_text(run_cli, send_feedback, messa
     assert export_first_row(run_cli)["message"] == f"'{message}"
 
 
+def test_export_quotes_a_message_with_a_semicolon(run_cli, send_feedback):
+    send_feedback(message="First part;=1+1")
+
+    assert '"First part;=1+1"' in run_cli("feedback", "export").stdout
+
+
 def test_export_includes_diagnostics(run_cli, send_feedback):
     send_feedback(diagnostics={"appVersion": "1.0.0"})
 

@@ -24,7 +24,7 @@ def hash_password(password: str) -> str:
 
 
 def verify_password(password: str, password_hash: str | None) -> bool:
-    """Check `password`. A missing hash is a mismatch, and takes as long as any other."""
+    """Check `password`. A missing hash is a mismatch, and takes the same time."""
     return _crypt_context.verify(password, password_hash)
 
 

@@ -13,6 +13,7 @@ from sqlalchemy.exc import OperationalError
 from starlette.exceptions import HTTPException
 
 from ninefold.errors import (
+    ClientDisconnectedError,
     ContentTooLargeError,
     InvalidInputError,
     NinefoldError,
@@ -77,9 +78,12 @@ async def handle_http_exception(_request: Request, error: HTTPException) -> JSON
     return JSONResponse(content, error.status_code, error.headers)
 
 
-async def handle_database_error(_request: Request, error: OperationalError) -> JSONResponse:
+async def handle_database_error(request: Request, error: OperationalError) -> JSONResponse:
+    is_cancelled = isinstance(error.orig, QueryCanceled)
+    if is_cancelled and await request.is_disconnected():
+        return build_error_response(ClientDisconnectedError())
     logger.warning("Database error", extra={"fields": {"error": type(error.orig).__name__}})
-    if isinstance(error.orig, QueryCanceled):
+    if is_cancelled:
         return build_error_response(
             ServiceUnavailableError("The request took too long.", code="statement_timeout")
         )

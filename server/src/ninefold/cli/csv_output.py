@@ -1,18 +1,13 @@
 """CSV files that are safe to open in a spreadsheet."""
 
-import csv
 import os
-from collections.abc import Iterable, Iterator, Sequence
+from collections.abc import Iterator
 from contextlib import contextmanager
 from functools import partial
 from pathlib import Path
 from typing import TextIO
 
 from ninefold.errors import ConflictError
-
-
-def write_csv(file: TextIO, headings: Sequence[str], rows: Iterable[Sequence[str]]) -> None:
-    csv.writer(file, lineterminator="\n").writerows([headings, *rows])
 
 
 def escape_cell(text: str) -> str:

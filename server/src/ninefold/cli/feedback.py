@@ -1,12 +1,13 @@
+import csv
 import json
-import sys
+from contextlib import nullcontext
 from pathlib import Path
 from typing import Annotated
 
 import typer
 
 from ninefold.cli.context import OrganisationOption, open_organisation
-from ninefold.cli.csv_output import create_private_file, escape_cell, write_csv
+from ninefold.cli.csv_output import create_private_file, escape_cell
 from ninefold.cli.output import print_table
 from ninefold.feedback import service
 from ninefold.feedback.models import Feedback
@@ -36,11 +37,14 @@ def export_feedback(
 ) -> None:
     """Print the feedback and its diagnostics as CSV."""
     rows = [format_export_row(entry) for entry in load_feedback(domain)]
-    if output is None:
-        write_csv(sys.stdout, EXPORT_HEADINGS, rows)
-        return
-    with create_private_file(output, encoding="utf-8-sig") as file:
-        write_csv(file, EXPORT_HEADINGS, rows)
+    destination = (
+        create_private_file(output, encoding="utf-8-sig")
+        if output
+        else nullcontext(typer.get_text_stream("stdout", encoding="utf-8"))
+    )
+    with destination as file:
+        # Some spreadsheets also split an unquoted cell at semicolons and tabs.
+        csv.writer(file, quoting=csv.QUOTE_ALL).writerows([EXPORT_HEADINGS, *rows])
 
 
 def load_feedback(domain: str | None) -> list[Feedback]:

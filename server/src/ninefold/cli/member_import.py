@@ -1,3 +1,4 @@
+import csv
 import os
 from collections.abc import Iterable, Sequence
 from pathlib import Path
@@ -11,7 +12,7 @@ from sqlalchemy.orm import Session
 from ninefold.accounts.models import User
 from ninefold.accounts.passwords import generate_password, hash_password
 from ninefold.cli.context import OrganisationOption, open_organisation
-from ninefold.cli.csv_output import create_private_file, escape_cell, write_csv
+from ninefold.cli.csv_output import create_private_file, escape_cell
 from ninefold.errors import InvalidInputError
 from ninefold.media.text import decode_text
 from ninefold.members.bulk_import import import_rows, list_row_errors
@@ -59,12 +60,12 @@ def assign_passwords(session: Session, users: Sequence[User], output_path: Path)
     with create_private_file(output_path) as file:
         # Releases the import's lock, which would block content writes while passwords are hashed.
         session.commit()
-        rows = []
+        rows = [("email", "password")]
         for user in show_progress(users, "Hashing passwords"):
             password = generate_password()
             user.password_hash = hash_password(password)
             rows.append((escape_cell(user.email), password))
-        write_csv(file, ("email", "password"), rows)
+        csv.writer(file, lineterminator="\n").writerows(rows)
         file.flush()
         os.fsync(file)
         session.commit()
