@@ -1,4 +1,5 @@
 import os
+import socket
 from io import BytesIO
 from uuid import uuid4
 
@@ -6,7 +7,7 @@ import pytest
 
 from ninefold.media.queue import JobKey
 from ninefold.media.storage import MediaKind
-from ninefold.worker import CLEANUP_TASK, EXTRACTION_TASK, create_worker_app
+from ninefold.worker import CLEANUP_TASK, EXTRACTION_TASK, CeleryJobQueue, create_worker_app
 from tests.fixtures.media import build_png
 
 
@@ -51,6 +52,19 @@ def test_cleanup_task_deletes_orphaned_media(worker_app, storage, organisation, 
     worker_app.tasks[CLEANUP_TASK].apply()
 
     assert list_media_files() == []
+
+
+def test_unreachable_redis_gives_one_warning_and_no_error(config, caplog):
+    # A port that is bound but not listening refuses connections.
+    with socket.socket() as reserved_socket:
+        reserved_socket.bind(("127.0.0.1", 0))
+        redis_url = f"redis://127.0.0.1:{reserved_socket.getsockname()[1]}"
+        job_queue = CeleryJobQueue(config.model_copy(update={"redis_url": redis_url}))
+
+        for _ in range(3):
+            job_queue.publish_job(JobKey(uuid4(), uuid4()))
+
+    assert [record.name for record in caplog.records] == ["ninefold.worker"]
 
 
 def test_beat_schedules_only_registered_tasks(worker_app):

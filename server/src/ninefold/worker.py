@@ -39,9 +39,9 @@ class CeleryJobQueue:
         self._paused_until = 0.0
 
     def enqueue_extraction(self, job_key: JobKey) -> None:
-        self._publisher.submit(self._publish_job, job_key)
+        self._publisher.submit(self.publish_job, job_key)
 
-    def _publish_job(self, job_key: JobKey) -> None:
+    def publish_job(self, job_key: JobKey) -> None:
         # Dropping jobs after a failure bounds the backlog. `requeue_stale_jobs` sends them later.
         if time.monotonic() < self._paused_until:
             return

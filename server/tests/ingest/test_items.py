@@ -51,6 +51,12 @@ def test_invalid_item_gives_422_naming_the_field(put_items):
     assert (response.status_code, response.json()["errors"][0]["path"]) == (422, "items.1.webUrl")
 
 
+def test_validation_stops_at_the_first_invalid_item(put_items):
+    response = put_items(build_invalid_item(), build_invalid_item())
+
+    assert len(response.json()["errors"]) == 1
+
+
 def test_batch_with_an_invalid_item_writes_nothing(put_items, search_titles):
     put_items(build_item("Travel policy"), build_invalid_item())
 

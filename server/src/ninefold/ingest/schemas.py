@@ -8,7 +8,8 @@ MAX_GROUP_MEMBER_COUNT = 100_000
 
 
 class ItemBatch(ApiModel):
-    items: list[IngestItem] = Field(max_length=MAX_BATCH_ITEM_COUNT)
+    # Validation stops at the first invalid item: listing every error could take gigabytes.
+    items: list[IngestItem] = Field(max_length=MAX_BATCH_ITEM_COUNT, fail_fast=True)
 
 
 class IngestResult(ApiModel):
