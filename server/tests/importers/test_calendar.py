@@ -159,3 +159,16 @@ def test_private_event_is_imported_for_a_single_reader(
     run_importer("calendar", acl=["--acl-email", member.email])
 
     assert search_titles("dentist") == ["Dentist"]
+
+
+def test_wider_acl_does_not_share_a_private_event_of_another_path(
+    write_input, run_importer, member, colleague, search_titles
+):
+    calendar = build_calendar(build_event("CLASS:PRIVATE", "SUMMARY:Dentist"))
+    run_importer(
+        "calendar", path=write_input("own.ics", calendar), acl=["--acl-email", member.email]
+    )
+
+    run_importer("calendar", "--replace-acl", path=write_input("team.ics", build_calendar()))
+
+    assert search_titles("dentist", colleague) == []

@@ -119,6 +119,16 @@ def test_body_is_decoded_by_its_charset_label(import_message, label, encoding, t
     assert item.body == text
 
 
+@pytest.mark.parametrize(
+    ("parameters", "text"),
+    [("format=flowed", "Budget \nagreed"), ("format=flowed; delsp=yes", "Budget agr \need")],
+)
+def test_flowed_lines_are_joined(import_message, parameters, text):
+    [item] = import_message(f"Content-Type: text/plain; {parameters}\n\n{text}")
+
+    assert item.body == "Budget agreed"
+
+
 def test_html_alternative_is_preferred(import_message):
     message = build_message(body="Open this in an HTML reader")
     message.add_alternative("<p>Figures <b>agreed</b></p>", subtype="html")

@@ -71,3 +71,12 @@ def test_truncated_feed_deletes_nothing(import_file):
     items = import_file("posts", "news.rss", feed.rpartition("<item>")[0])
 
     assert len(items) == 2
+
+
+def test_malformed_entry_is_named_and_the_rest_are_imported(write_input, run_importer):
+    write_input("news.rss", build_rss("<pubDate>0000-01-01</pubDate>", "<guid>2</guid>"))
+
+    output = run_importer("posts").stdout
+
+    assert "Skipped news.rss, entry 1: " in output
+    assert "1 created" in output

@@ -14,6 +14,7 @@ from ninefold.errors import InvalidInputError
 from ninefold.importers.causes import describe_error
 from ninefold.importers.records import ReadOptions
 from ninefold.importers.runner import ImporterName, ImportRequest, run_import
+from ninefold.importers.settings import has_single_reader
 from ninefold.importers.summary import ImportSummary, Notice
 from ninefold.items.schemas import Acl, WriteStatus
 from ninefold.media.storage import MediaStorage
@@ -75,7 +76,7 @@ def import_content(
         path=path,
         base_url=base_url,
         calendar_app_id=AppId(calendar_app or AppId.MEETINGS),
-        has_single_reader=acl == Acl(emails=acl.emails[:1]),
+        has_single_reader=has_single_reader(acl),
     )
     with open_engine() as engine, _create_progress() as progress:
         with Session(engine) as session:
@@ -96,11 +97,7 @@ def _build_acl(emails: list[str], group_names: list[str], is_organisation_wide: 
             "Say who can read the items with --acl-email, --acl-group or --acl-organisation."
         )
     try:
-        return Acl(
-            emails=sorted(set(emails)),
-            directory_groups=group_names,
-            organisation=is_organisation_wide,
-        )
+        return Acl(emails=emails, directory_groups=group_names, organisation=is_organisation_wide)
     except ValueError as error:
         raise InvalidInputError(f"Invalid ACL options: {describe_error(error)}") from error
 

@@ -11,6 +11,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from ninefold.importers.models import ManifestEntry, ManifestFile
+from ninefold.importers.records import AclKind
 from ninefold.sources.lock import lock_content
 from ninefold.sources.models import Source
 
@@ -19,7 +20,7 @@ from ninefold.sources.models import Source
 class NewEntry:
     file_id: UUID
     external_id: str
-    has_source_acl: bool
+    acl_kind: AclKind
 
 
 class Manifest:
@@ -80,7 +81,7 @@ class Manifest:
         self._session.connection().execute(
             statement.on_conflict_do_update(
                 index_elements=["file_id", "organisation_id", "external_id"],
-                set_={"is_stale": False, "has_source_acl": statement.excluded.has_source_acl},
+                set_={"is_stale": False, "acl_kind": statement.excluded.acl_kind},
             ),
             [asdict(entry) for entry in entries],
         )

@@ -8,6 +8,7 @@ from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
 from ninefold.database import Base
+from ninefold.importers.records import AclKind
 from ninefold.sources.models import build_source_foreign_key
 
 
@@ -52,10 +53,10 @@ class ManifestEntry(Base):
 
     file_id: Mapped[UUID] = mapped_column(primary_key=True)
     organisation_id: Mapped[UUID] = mapped_column(primary_key=True)
-    # The C collation lets the index serve a prefix match.
+    # In the C collation, the ids that share a prefix are one range.
     external_id: Mapped[str] = mapped_column(Text(collation="C"), primary_key=True)
     source_id: Mapped[UUID]
     path_id: Mapped[UUID]
-    has_source_acl: Mapped[bool]
+    acl_kind: Mapped[AclKind]
     # True from a change to the file until the item is read from it again.
     is_stale: Mapped[bool]

@@ -3,10 +3,19 @@
 from collections.abc import Callable, Iterable, Sequence
 from dataclasses import dataclass
 from datetime import datetime
+from enum import StrEnum
 from pathlib import Path
 from typing import BinaryIO
 
 from ninefold.catalogue.apps import AppId, ItemType
+
+
+class AclKind(StrEnum):
+    """Where an item's ACL comes from, which decides what replacing the source's does to it."""
+
+    SOURCE = "source"
+    PERSONAL = "personal"
+    GROUP = "group"
 
 
 @dataclass(frozen=True)
@@ -37,7 +46,7 @@ class ImportedFile:
 
 @dataclass(frozen=True)
 class ImportedItem:
-    """An item before defaults and validation. `private_group` replaces the source's ACL."""
+    """An item before defaults and validation."""
 
     external_id: str
     app_id: AppId
@@ -49,8 +58,17 @@ class ImportedItem:
     modified_at: datetime | None = None
     web_url: str | None = None
     comment_count: int | None = None
+    # The group that reads the item, in place of the source's ACL.
     private_group: str | None = None
+    # The item may be read only while the source has a single reader.
+    is_personal: bool = False
     file: ImportedFile | None = None
+
+    @property
+    def acl_kind(self) -> AclKind:
+        if self.private_group is not None:
+            return AclKind.GROUP
+        return AclKind.PERSONAL if self.is_personal else AclKind.SOURCE
 
 
 @dataclass(frozen=True)

@@ -23,7 +23,7 @@ from ninefold.importers.chat.importer import list_chat_inputs
 from ninefold.importers.conversion import convert_item
 from ninefold.importers.files import list_file_inputs
 from ninefold.importers.mail.importer import list_mail_inputs
-from ninefold.importers.manifest import Manifest
+from ninefold.importers.manifest import Manifest, NewEntry
 from ninefold.importers.posts.importer import list_post_inputs
 from ninefold.importers.records import (
     FailedRecord,
@@ -186,7 +186,9 @@ def _prepare_record(
         item = convert_item(record, request.acl, default_owner=owner, file_time=file.modified_at)
     except ValidationError as error:
         return FailedRecord(name, describe_error(error), record.external_id)
-    return PendingItem(name, item, record.file, file_id)
+    return PendingItem(
+        name, item, record.file, NewEntry(file_id, item.external_id, record.acl_kind)
+    )
 
 
 def _extract_files(

@@ -1,5 +1,6 @@
 """Keeps a source to one importer and one ACL, and applies a change of ACL to its items."""
 
+import sys
 from collections.abc import Iterator, Sequence
 from uuid import UUID
 
@@ -10,12 +11,16 @@ from ninefold.errors import ConflictError
 from ninefold.groups.service import replace_source_group
 from ninefold.importers.conversion import parse_email
 from ninefold.importers.models import ImportSettings, ManifestEntry
-from ninefold.importers.records import PrivateGroup
+from ninefold.importers.records import AclKind, PrivateGroup
 from ninefold.items.schemas import Acl
 from ninefold.items.service import replace_acl
 from ninefold.sources.models import Source
 
 _BATCH_SIZE = 500
+
+
+def has_single_reader(acl: Acl) -> bool:
+    return len(set(acl.emails)) == 1 and acl == Acl(emails=acl.emails)
 
 
 def apply_settings(
@@ -44,13 +49,13 @@ def apply_settings(
 def apply_private_group(session: Session, source: Source, group: PrivateGroup) -> None:
     """Write the members of `group`, and restrict items imported before it was private. Commits."""
     replace_source_group(session, source, group.name, filter(None, map(parse_email, group.emails)))
-    for external_ids in _list_ids_with_source_acl(session, source, group.external_id_prefix):
+    for external_ids in _list_ids(session, source, AclKind.SOURCE, group.external_id_prefix):
         replace_acl(session, source, external_ids, Acl(source_groups=[group.name]))
         session.execute(
             update(ManifestEntry)
             .filter_by(organisation_id=source.organisation_id, source_id=source.id)
             .where(ManifestEntry.external_id.in_(external_ids))
-            .values(has_source_acl=False)
+            .values(acl_kind=AclKind.GROUP)
         )
         session.commit()
     session.commit()
@@ -71,24 +76,27 @@ def _replace_source_acl(
     # No options match an empty ACL, so after an interruption only --replace-acl is accepted.
     settings.acl = Acl().model_dump()
     session.commit()
-    for external_ids in _list_ids_with_source_acl(session, source):
-        replace_acl(session, source, external_ids, acl)
-        session.commit()
+    personal_acl = acl if has_single_reader(acl) else Acl()
+    for acl_kind, item_acl in ((AclKind.SOURCE, acl), (AclKind.PERSONAL, personal_acl)):
+        for external_ids in _list_ids(session, source, acl_kind):
+            replace_acl(session, source, external_ids, item_acl)
+            session.commit()
     settings.acl = acl.model_dump()
 
 
-def _list_ids_with_source_acl(
-    session: Session, source: Source, prefix: str = ""
+def _list_ids(
+    session: Session, source: Source, acl_kind: AclKind, prefix: str = ""
 ) -> Iterator[Sequence[str]]:
     """Yield in batches the external ids that start with `prefix`, from every path of `source`."""
     statement = (
         select(ManifestEntry.external_id)
-        .filter_by(organisation_id=source.organisation_id, source_id=source.id, has_source_acl=True)
-        .where(ManifestEntry.external_id.startswith(prefix, autoescape=True))
+        .filter_by(organisation_id=source.organisation_id, source_id=source.id, acl_kind=acl_kind)
+        # Unlike LIKE, a range uses the index in a prepared statement too.
+        .where(ManifestEntry.external_id < prefix + chr(sys.maxunicode))
         .order_by(ManifestEntry.external_id)
         .limit(_BATCH_SIZE)
     )
-    last_id = ""
+    last_id = prefix
     while batch := session.scalars(statement.where(ManifestEntry.external_id > last_id)).all():
         yield batch
         last_id = batch[-1]

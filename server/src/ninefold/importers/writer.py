@@ -26,7 +26,7 @@ class PendingItem:
     record_name: str
     item: IngestItem
     file: ImportedFile | None
-    manifest_file_id: UUID
+    manifest_entry: NewEntry
 
 
 class ImportWriter:
@@ -84,7 +84,7 @@ class ImportWriter:
             originals, duplicates = self._split_duplicates(self._batch)
             self._upsert_items(originals, are_duplicates=False)
             self._upsert_items(duplicates, are_duplicates=True)
-            self._store_entries(self._batch)
+            self._manifest.store_entries({pending.manifest_entry for pending in self._batch})
         self._manifest.store_signatures(self._pending_signatures)
         self._session.commit()
         self._batch, self._batch_character_count, self._pending_signatures = [], 0, {}
@@ -169,20 +169,8 @@ class ImportWriter:
             self.summary.add_extraction_failure(
                 pending.item.external_id, stored_file.failure_reason
             )
-        self._store_entries([pending])
+        self._manifest.store_entries([pending.manifest_entry])
         self._session.commit()
-
-    def _store_entries(self, batch: Sequence[PendingItem]) -> None:
-        self._manifest.store_entries(
-            {
-                NewEntry(
-                    file_id=pending.manifest_file_id,
-                    external_id=pending.item.external_id,
-                    has_source_acl=not pending.item.acl.source_groups,
-                )
-                for pending in batch
-            }
-        )
 
     def _count_result(
         self, pending: PendingItem, result: WriteResult, *, is_duplicate: bool

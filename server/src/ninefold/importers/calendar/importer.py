@@ -11,7 +11,7 @@ from zoneinfo import ZoneInfo
 
 from icalendar import Component
 
-from ninefold.importers.calendar.series import convert_series, get_text
+from ninefold.importers.calendar.series import convert_series, get_text, is_private
 from ninefold.importers.causes import describe_error
 from ninefold.importers.conversion import normalise_line_breaks
 from ninefold.importers.records import (
@@ -88,17 +88,12 @@ def _read_series(
 ) -> Record:
     if not options.has_single_reader:
         is_series_private = any(
-            _is_private(event) and "RECURRENCE-ID" not in event for event in events
+            is_private(event) and "RECURRENCE-ID" not in event for event in events
         )
-        events = [event for event in events if not _is_private(event)]
+        events = [event for event in events if not is_private(event)]
         if is_series_private or not events:
             return ExcludedRecord(name, _PRIVATE_CAUSE, external_id)
     try:
         return convert_series(external_id, events, zone, options.calendar_app_id)
     except (ValueError, OverflowError) as error:
         return FailedRecord(name, describe_error(error), external_id)
-
-
-def _is_private(event: Component) -> bool:
-    # RFC 5545, section 3.8.1.3: an unrecognised class is treated as PRIVATE.
-    return get_text(event, "CLASS").upper() not in ("", "PUBLIC")

@@ -28,7 +28,7 @@ def convert_series(
     for occurrence in occurrences:
         texts = [get_text(occurrence, "SUMMARY"), *_list_details(occurrence)]
         changes = [text for text in texts if text not in (title, *details)]
-        sections.append([_describe_schedule(occurrence, zone), *changes])
+        sections.append([f"Changed: {_describe_schedule(occurrence, zone)}", *changes])
     return ImportedItem(
         external_id=external_id,
         app_id=app_id,
@@ -39,11 +39,17 @@ def convert_series(
         participants=[person for event in events for person in _get_people(event, "ATTENDEE")],
         modified_at=max(filter(None, map(_get_modified_time, events)), default=None),
         web_url=get_text(main_event, "URL") or None,
+        is_personal=any(map(is_private, events)),
     )
 
 
 def get_text(event: Component, name: str) -> str:
     return "\n".join(str(value).strip() for value in _get_values(event, name))
+
+
+def is_private(event: Component) -> bool:
+    # RFC 5545, section 3.8.1.3: an unrecognised class is treated as PRIVATE.
+    return get_text(event, "CLASS").upper() not in ("", "PUBLIC")
 
 
 def _get_values(event: Component, name: str) -> list[Any]:

@@ -3,7 +3,8 @@
 import re
 from collections.abc import Iterator
 from functools import partial
-from itertools import chain, pairwise
+from itertools import chain, groupby, pairwise
+from operator import itemgetter
 from pathlib import Path
 from typing import BinaryIO
 
@@ -56,10 +57,10 @@ def _read_mail_file(file: TreeFile, root: Path, stream: BinaryIO) -> Iterator[Re
     content_head = _PREAMBLE.sub(b"", head, count=1)
     stream.seek(len(head) - len(content_head))
     if content_head.startswith(b"From "):
-        for number, content in enumerate(_split_mbox(stream), start=1):
-            yield from read_message(f"{file.name}, message {number}", content)
+        for number, lines in enumerate(_split_mbox(stream), start=1):
+            yield from read_message(f"{file.name}, message {number}", lines)
     elif _HEADER_LINE.match(content_head) and _MAIL_HEADER.search(content_head):
-        yield from read_message(file.name, stream.read())
+        yield from read_message(file.name, stream)
     elif not _is_expected_to_be_mail(file.path, root):
         yield ExcludedRecord(file.name, "not a mail message or an mbox")
     elif content_head:
@@ -74,17 +75,21 @@ def _is_expected_to_be_mail(path: Path, root: Path) -> bool:
     )
 
 
-def _split_mbox(stream: BinaryIO) -> Iterator[bytearray]:
-    """Yield each message in one pass over `stream`.
+def _split_mbox(stream: BinaryIO) -> Iterator[Iterator[bytes]]:
+    """Yield the lines of each message, in one pass over `stream`.
 
     `mailbox.mbox` would split at every body line that starts with an unescaped "From ".
     """
+    for _, indexed_lines in groupby(_index_mbox_lines(stream), key=itemgetter(0)):
+        yield map(itemgetter(1), indexed_lines)
+
+
+def _index_mbox_lines(stream: BinaryIO) -> Iterator[tuple[int, bytes]]:
+    """Yield each line but the separators, unescaped, with the index of its message."""
     stream.readline()
-    content = bytearray()
+    message_index = 0
     for line, next_line in pairwise(chain(stream, [b""])):
         if _MBOX_SEPARATOR.match(line) and _HEADER_LINE.match(next_line):
-            yield content
-            content = bytearray()
+            message_index += 1
         else:
-            content += line[1:] if _ESCAPED_SEPARATOR.match(line) else line
-    yield content
+            yield message_index, line[1:] if _ESCAPED_SEPARATOR.match(line) else line

@@ -2,12 +2,15 @@
 
 import hashlib
 import mimetypes
-from base64 import b64decode
+import re
+from binascii import a2b_base64
 from collections.abc import Iterator
+from contextlib import suppress
 from dataclasses import dataclass, field, replace
 from email.message import Message
 from email.parser import BytesFeedParser
 from io import BytesIO
+from itertools import islice
 from typing import cast
 
 from ninefold.catalogue.apps import AppId, ItemType
@@ -24,7 +27,9 @@ from ninefold.importers.times import parse_time
 from ninefold.media.text import decode_text, html_to_text
 
 _BODY_CONTENT_TYPES = frozenset({"text/plain", "text/html"})
-_PARSER_CHUNK_SIZE = 65_536
+_CHUNK_LINE_COUNT = 1_000
+# RFC 3676: a line that ends in a space continues on the next, unless it starts the signature.
+_SOFT_LINE_BREAK = re.compile(r"(?<!^--)(?<!>) \r?\n(?:>+ ?)?(?=[^>\s])", re.MULTILINE)
 
 
 @dataclass
@@ -35,21 +40,21 @@ class _MessageParts:
     html_documents: list[str] = field(default_factory=list)
 
 
-def read_message(name: str, content: bytes | bytearray) -> list[Record]:
-    """Return the items of the RFC 5322 message `content`, or one failure under `name`."""
+def read_message(name: str, lines: Iterator[bytes]) -> list[Record]:
+    """Return the items of the RFC 5322 message in `lines`, or one failure under `name`."""
     try:
-        return list(_convert_message(content))
+        return list(_convert_message(lines))
     except Exception as error:  # The email package documents no error type for malformed input.
         return [FailedRecord(name, describe_error(error))]
 
 
-def _convert_message(content: bytes | bytearray) -> Iterator[ImportedItem]:
-    message = _parse_message(content)
+def _convert_message(lines: Iterator[bytes]) -> Iterator[ImportedItem]:
+    message, content_hash = _parse_message(lines)
     if not message.keys():
         raise ValueError("the message has no headers")
     parts = _MessageParts()
     message_item = ImportedItem(
-        external_id=message.get("Message-ID", "").strip("<> ") or _hash_message(content),
+        external_id=message.get("Message-ID", "").strip("<> ") or content_hash,
         app_id=AppId.MAIL,
         type=ItemType.MESSAGE,
         title=get_subject(message) or "(no subject)",
@@ -64,17 +69,15 @@ def _convert_message(content: bytes | bytearray) -> Iterator[ImportedItem]:
             yield _convert_attachment(part, number, message_item)
 
 
-def _parse_message(content: bytes | bytearray) -> Message:
-    # Fed at once, the parser would buffer the message at four bytes a character.
+def _parse_message(lines: Iterator[bytes]) -> tuple[Message, str]:
+    """Return the message and a hash of its content, without holding a second copy of it."""
     parser = BytesFeedParser(policy=UnfoldingPolicy())
-    for offset in range(0, len(content), _PARSER_CHUNK_SIZE):
-        parser.feed(content[offset : offset + _PARSER_CHUNK_SIZE])
-    return parser.close()
-
-
-def _hash_message(content: bytes | bytearray) -> str:
-    # An mbox gains a blank line after its last message when another is appended.
-    return hashlib.sha256(content.rstrip()).hexdigest()
+    content_hash = hashlib.sha256()
+    while chunk := b"".join(islice(lines, _CHUNK_LINE_COUNT)):
+        parser.feed(chunk)
+        # An mbox gains a blank line after its last message when another is appended.
+        content_hash.update(chunk.translate(None, b"\r\n"))
+    return parser.close(), content_hash.hexdigest()
 
 
 def _read_text(part: Message, parts: _MessageParts) -> str:
@@ -99,15 +102,18 @@ def _read_text(part: Message, parts: _MessageParts) -> str:
     if content_type == "text/html":
         parts.html_documents.append(text)
         return html_to_text(text)
+    if str(part.get_param("format")).lower() == "flowed":
+        is_space_added = str(part.get_param("delsp")).lower() == "yes"
+        text = _SOFT_LINE_BREAK.sub("" if is_space_added else " ", text)
     return text.strip()
 
 
 def _list_children(part: Message) -> list[Message]:
     children = cast(list[Message], part.get_payload())
-    is_base64 = part.get("Content-Transfer-Encoding", "").lower() == "base64"
-    if is_base64 and part.get_content_type() == "message/rfc822":
+    if _is_base64(part) and part.get_content_type() == "message/rfc822":
         # RFC 2046 forbids encoding an attached message, so the parser has left it encoded.
-        return [_parse_message(b64decode(_decode_payload(child) + b"==")) for child in children]
+        message, _ = _parse_message(BytesIO(a2b_base64(_decode_payload(children[0]) + b"==")))
+        return [message]
     return children
 
 
@@ -144,5 +150,13 @@ def _convert_attachment(part: Message, number: int, message_item: ImportedItem) 
     )
 
 
+def _is_base64(part: Message) -> bool:
+    return part.get("Content-Transfer-Encoding", "").lower() == "base64"
+
+
 def _decode_payload(part: Message) -> bytes:
+    if _is_base64(part):
+        # The email package repairs malformed base64, but makes four copies of any attachment.
+        with suppress(ValueError):
+            return a2b_base64(cast(str, part.get_payload()))
     return cast(bytes, part.get_payload(decode=True))

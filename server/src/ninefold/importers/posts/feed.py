@@ -12,6 +12,7 @@ from xml.sax import SAXException
 import feedparser
 
 from ninefold.catalogue.apps import AppId, ItemType
+from ninefold.importers.causes import describe_error
 from ninefold.importers.records import (
     ExcludedRecord,
     FailedRecord,
@@ -32,9 +33,14 @@ def read_feed(file_name: str, base_url: str | None, content: bytes) -> Iterator[
     syntax_error = document.get("bozo_exception")
     if isinstance(syntax_error, SAXException):
         yield FailedRecord(file_name, f"entries may be missing: {syntax_error.getMessage()}")
-    for entry in document.entries:
-        # A plain dict has none of feedparser's deprecated key aliases.
-        yield _convert_entry(file_name, base_url, dict(entry), document.feed)
+    for number, entry in enumerate(document.entries, start=1):
+        try:
+            # A plain dict has none of feedparser's deprecated key aliases.
+            yield _convert_entry(file_name, base_url, dict(entry), document.feed)
+        except ValueError as error:
+            yield FailedRecord(
+                f"{file_name}, entry {number}", describe_error(error), entry.get("id")
+            )
 
 
 def _convert_entry(
@@ -53,7 +59,7 @@ def _convert_entry(
         type=ItemType.POST,
         title=title,
         body=body,
-        owner=ImportedPerson(author.get("name", ""), author.get("email", "")),
+        owner=ImportedPerson(author.get("name") or "", author.get("email") or ""),
         modified_at=_get_time(entry),
         web_url=link,
         comment_count=_get_comment_count(entry),

@@ -39,7 +39,7 @@ def upgrade() -> None:
         sa.Column("external_id", sa.Text(collation="C"), primary_key=True),
         sa.Column("source_id", sa.Uuid, nullable=False),
         sa.Column("path_id", sa.Uuid, nullable=False),
-        sa.Column("has_source_acl", sa.Boolean, nullable=False),
+        sa.Column("acl_kind", sa.String(32), nullable=False),
         sa.Column("is_stale", sa.Boolean, nullable=False),
         sa.ForeignKeyConstraint(
             ["file_id", "organisation_id"],
