@@ -1,7 +1,6 @@
 import type { IncomingMessage, ServerResponse } from "node:http";
 import { text } from "node:stream/consumers";
-
-import type Provider from "oidc-provider";
+import type { Provider } from "oidc-provider";
 
 import testLogins from "../test-logins.json";
 import { renderLoginPage } from "./pages";

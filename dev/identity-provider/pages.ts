@@ -1,7 +1,7 @@
+import escapeHtml from "escape-html";
 import { readFileSync } from "node:fs";
 import path from "node:path";
 
-import escapeHtml from "escape-html";
 
 import testLogins from "../test-logins.json";
 

@@ -1,6 +1,5 @@
 import { generateKeyPairSync, randomUUID } from "node:crypto";
-
-import Provider from "oidc-provider";
+import { Provider } from "oidc-provider";
 
 import testLogins from "../test-logins.json";
 import { MemoryAdapter } from "./memory-adapter";

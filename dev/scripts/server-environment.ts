@@ -11,10 +11,8 @@ const DEFAULT_DATABASE_URL = "postgresql:///ninefold_dev";
 
 export const DATABASE_URL = process.env.DATABASE_URL || DEFAULT_DATABASE_URL;
 
-export type Environment = Record<string, string>;
-
 /** Returns the variables that the server and its command line need in development. */
-export function getServerEnvironment(): Environment {
+export function getServerEnvironment(): Record<string, string> {
   return {
     DATABASE_URL,
     NINEFOLD_MEDIA_DIRECTORY: path.join(LOCAL_DATA_DIRECTORY, "media"),
