@@ -76,7 +76,10 @@ module.exports = defineConfig([
               allowTypeImports: true,
               message: "The package root adds 9.5 MB to the bundle. Import each icon by path.",
             },
-            { name: "zod", message: "Import zod/mini, which keeps the bundle smaller." },
+            ...["zod", "zod/mini"].map((name) => ({
+              name,
+              message: "Import zod/v3. This entry point adds every locale to the bundle.",
+            })),
           ],
         },
       ],

@@ -2,7 +2,7 @@ import { registerRootComponent } from "expo";
 import { makeRedirectUri } from "expo-auth-session";
 import { maybeCompleteAuthSession } from "expo-web-browser";
 import type { ComponentType } from "react";
-import { Platform } from "react-native";
+import { Appearance, Platform } from "react-native";
 
 import { createBrowserServices } from "@/dev/browser-services";
 import { withFakeControls } from "@/dev/fakes/controls";
@@ -38,6 +38,9 @@ function createDevApp(): ComponentType {
   const App = createApp({ ...services, ...createFakeServices(fakeServer) });
   return options.get("controls") === "hidden" ? App : withFakeControls(App, fakeServer);
 }
+
+// react-native-web lacks this method, which only themes the system's own controls.
+if (isBrowser) Object.assign(Appearance, { setColorScheme: () => undefined });
 
 // The single sign-on popup only passes its URL to the window that opened it.
 const isSsoPopup = isBrowser && maybeCompleteAuthSession().type === "success";

@@ -9,6 +9,8 @@ import { refreshProfile } from "@/store/thunks/session";
 
 type Catalogue = {
   status: LoadStatus;
+  /** Null unless `status` is "failed". */
+  error: Error | null;
   /** The apps that the user's role allows, in catalogue order. */
   apps: SuiteApp[];
   /** Reloads the apps and the role. */
@@ -20,10 +22,11 @@ export function useCatalogue(): Catalogue {
   const dispatch = useStoreDispatch();
   const isAdmin = useStoreSelector(selectIsAdmin);
   const query = useQuery(queries.apps);
-  const { data, refetch } = query;
+  const { data, error, refetch } = query;
 
   return {
     status: getLoadStatus(query),
+    error: data === undefined ? error : null,
     // The stored catalogue can be older than the role.
     apps: data?.filter((app) => isAdmin || !app.adminOnly) ?? [],
     refresh: async () => {

@@ -2,6 +2,7 @@ import { useSettings } from "@/hooks/use-settings";
 import { countMoreFilters, hasAnyFilter, listItemTypes } from "@/lib/search/filters";
 import type { AppId, Contact, SearchFilters, SuiteApp } from "@/lib/types";
 import { useStoreDispatch, useStoreSelector } from "@/store/hooks";
+import { selectMatchCounts } from "@/store/selectors";
 import { filtersChanged, filtersCleared } from "@/store/slices/search-slice";
 
 type AppliedFilters = {
@@ -24,7 +25,7 @@ export function useSearchFilters(): AppliedFilters {
   const { orderedApps } = useSettings();
   const filters = useStoreSelector((state) => state.search.criteria.filters);
   const contacts = useStoreSelector((state) => state.search.contacts);
-  const matchCounts = useStoreSelector((state) => state.search.matchCounts);
+  const matchCounts = useStoreSelector(selectMatchCounts);
 
   return {
     filters,

@@ -1,3 +1,4 @@
+import { useCatalogue } from "@/hooks/use-catalogue";
 import { useIsOnline } from "@/hooks/use-is-online";
 import { useResultGroups } from "@/hooks/use-result-groups";
 import { useSearchRequest } from "@/hooks/use-search-request";
@@ -37,6 +38,7 @@ type SearchResultsView = {
 export function useSearchResults(): SearchResultsView {
   const dispatch = useStoreDispatch();
   const isOnline = useIsOnline();
+  const catalogue = useCatalogue();
   const lengthError = useStoreSelector(selectQueryLengthError);
   const isSlow = useStoreSelector((state) => state.search.isSlow);
   const { results, isLoading, error } = useSearchRequest();
@@ -57,8 +59,11 @@ export function useSearchResults(): SearchResultsView {
     }
     if (!isOnline) return { status: "offline" };
     if (lengthError !== null) return { status: lengthError === "required" ? "idle" : lengthError };
-    if (error !== null) return { status: "failed", error: toApiError(error) };
-    if (isLoading || results === null) return { status: "loading", isSlow };
+    // Groups are built from the catalogue, so without it `groups` is empty whatever matched.
+    const failure = error ?? catalogue.error;
+    if (failure !== null) return { status: "failed", error: toApiError(failure) };
+    if (isLoading || results === null || catalogue.status === "loading")
+      return { status: "loading", isSlow };
     return { status: "empty", query: results.criteria.query };
   }
 
@@ -66,6 +71,7 @@ export function useSearchResults(): SearchResultsView {
     state: getState(),
     retry: () => {
       dispatch(searchSubmitted());
+      if (catalogue.status === "failed") void catalogue.refresh();
     },
     showMore,
   };

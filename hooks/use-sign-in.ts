@@ -26,8 +26,8 @@ type SignInForm = {
 
 export function useSignIn(): SignInForm {
   const dispatch = useStoreDispatch();
-  const signOutReason = useStoreSelector((state) => state.session.signOutReason);
-  const [email, setEmail] = useState("");
+  const { signOutReason, expiredEmail } = useStoreSelector((state) => state.session);
+  const [email, setEmail] = useState(expiredEmail);
   const [password, setPassword] = useState("");
   const [emailError, setEmailError] = useState<SignInForm["emailError"]>(null);
   const [passwordError, setPasswordError] = useState<SignInForm["passwordError"]>(null);

@@ -1,5 +1,9 @@
+import { createSelector } from "@reduxjs/toolkit";
+
 import { QUERY_LENGTH } from "@/constants/limits";
+import { findInCache } from "@/lib/search/result-cache";
 import { validateLength, type LengthError } from "@/lib/text";
+import type { AppId } from "@/lib/types";
 import type { RootState } from "@/store/types";
 
 export type SessionStatus =
@@ -35,3 +39,19 @@ export function selectHasQueuedWrites({ outbox }: RootState): boolean {
 export function selectQueryLengthError({ search }: RootState): LengthError | null {
   return validateLength(search.text.trim(), QUERY_LENGTH);
 }
+
+/** The cached response supplies the counts of outdated results, and reflects removed items. */
+export const selectMatchCounts = createSelector(
+  [
+    (state: RootState) => state.search.matchCounts,
+    (state: RootState) => state.search.criteria,
+    (state: RootState) => state.resultCache,
+  ],
+  (matchCounts, criteria, resultCache): Partial<Record<AppId, number>> => {
+    const counts = { ...matchCounts };
+    for (const { appId, matchCount } of findInCache(resultCache, criteria)?.response.groups ?? []) {
+      counts[appId] = matchCount > 0 ? matchCount : undefined;
+    }
+    return counts;
+  },
+);

@@ -1,5 +1,5 @@
 import createClient, { type Client } from "openapi-fetch";
-import * as z from "zod/mini";
+import { z } from "zod/v3";
 
 import { ApiError } from "@/lib/api/errors";
 import type { paths } from "@/lib/api/schema";

@@ -2,7 +2,7 @@ import NetInfo from "@react-native-community/netinfo";
 import * as Linking from "expo-linking";
 import * as SecureStore from "expo-secure-store";
 import * as WebBrowser from "expo-web-browser";
-import { Platform, Share } from "react-native";
+import { AppState, Platform, Share } from "react-native";
 
 import { createAuthBrowser } from "@/lib/device/auth-browser";
 import type { Services } from "@/lib/services";
@@ -42,6 +42,14 @@ export const deviceServices: Services = {
   subscribeToConnectivity: (listener) => {
     // The reachability probe contacts a third party, and fails on a network with no internet access.
     NetInfo.configure({ reachabilityShouldRun: () => false });
-    return NetInfo.addEventListener((state) => listener(state.isConnected !== false));
+    const unsubscribe = NetInfo.addEventListener((state) => listener(state.isConnected !== false));
+    // iOS reports no network change to an app in the background.
+    const subscription = AppState.addEventListener("change", (state) => {
+      if (state === "active") void NetInfo.refresh();
+    });
+    return () => {
+      unsubscribe();
+      subscription.remove();
+    };
   },
 };

@@ -1,4 +1,4 @@
-import * as z from "zod/mini";
+import { z } from "zod/v3";
 
 import type { ResultCache } from "@/lib/search/result-cache";
 import type { PendingSettings } from "@/lib/settings";
@@ -50,7 +50,7 @@ const searchDefinitionSchema = z.object({
   contacts: z.array(contactSchema),
 });
 
-const recentSearchSchema = z.extend(searchDefinitionSchema, { runAt: timestampSchema });
+const recentSearchSchema = searchDefinitionSchema.extend({ runAt: timestampSchema });
 
 const cacheEntrySchema = z.object({
   results: z.object({
@@ -68,16 +68,16 @@ const outboxSchema = z.object({
     includeDiagnostics: z.boolean(),
   }),
   feedbackEntries: z.array(
-    z.extend(feedbackRequestSchema, { status: z.enum(["queued", "sent", "failed"]) }),
+    feedbackRequestSchema.extend({ status: z.enum(["queued", "sent", "failed"]) }),
   ),
   pendingSettings: z.nullable(
-    z.object({ changes: z.partial(settingsValuesSchema), updatedAt: z.nullable(timestampSchema) }),
+    z.object({ changes: settingsValuesSchema.partial(), updatedAt: z.nullable(timestampSchema) }),
   ),
 });
 
 /** Every key names the server and the user, so that no account reads another's data. */
 export function createAccountRecords(serverUrl: string, userId: string): AccountRecords {
-  function create<T>(name: string, schema: z.ZodMiniType<T>): StoredRecord<T> {
+  function create<T>(name: string, schema: z.ZodType<T>): StoredRecord<T> {
     return createAsyncStorageRecord(`${serverUrl}:${userId}:${name}`, schema);
   }
 

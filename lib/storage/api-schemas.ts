@@ -1,4 +1,4 @@
-import * as z from "zod/mini";
+import { z } from "zod/v3";
 
 // Validators for the API's objects that are kept on the device. Each record that uses one is
 // declared with the generated type, so the compiler reports a field that is missing here.
@@ -33,7 +33,7 @@ const itemTypeSchema = z.enum([
   "policy",
 ]);
 
-export const timestampSchema = z.iso.datetime({ offset: true });
+export const timestampSchema = z.string().datetime({ offset: true });
 
 export const sortOrderSchema = z.enum(["relevance", "newest"]);
 
@@ -81,8 +81,8 @@ export const filtersSchema = z.object({
   appIds: z.array(appIdSchema),
   contactIds: z.array(z.string()),
   dateRange: z.enum(["any", "d7", "d30", "custom"]),
-  from: z.nullable(z.iso.date()),
-  to: z.nullable(z.iso.date()),
+  from: z.nullable(z.string().date()),
+  to: z.nullable(z.string().date()),
   itemType: z.nullable(itemTypeSchema),
   ownedByMe: z.boolean(),
 });
@@ -140,11 +140,11 @@ export const settingsValuesSchema = z.object({
   defaultAppId: z.union([appIdSchema, z.literal("all")]),
   highlight: z.boolean(),
   highlightColour: z.enum(["yellow", "blue", "green"]),
-  perAppLimit: z.literal([3, 5, 10]),
+  perAppLimit: z.union([z.literal(3), z.literal(5), z.literal(10)]),
   keepHistory: z.boolean(),
 });
 
-export const settingsSchema = z.extend(settingsValuesSchema, {
+export const settingsSchema = settingsValuesSchema.extend({
   userId: z.string(),
   updatedAt: timestampSchema,
 });

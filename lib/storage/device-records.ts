@@ -1,4 +1,4 @@
-import * as z from "zod/mini";
+import { z } from "zod/v3";
 
 import { createAsyncStorageRecord } from "@/lib/storage/record";
 import type { Appearance } from "@/lib/types";
@@ -8,4 +8,4 @@ export const appearanceRecord = createAsyncStorageRecord<Appearance>(
   z.enum(["system", "light", "dark"]),
 );
 
-export const serverUrlRecord = createAsyncStorageRecord("server-url", z.url());
+export const serverUrlRecord = createAsyncStorageRecord("server-url", z.string().url());

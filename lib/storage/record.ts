@@ -1,5 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import type * as z from "zod/mini";
+import type { z } from "zod/v3";
 
 import type { Services } from "@/lib/services";
 
@@ -15,7 +15,7 @@ export type StoredRecord<T> = {
 
 export function createRecord<T>(
   storage: Services["tokenStorage"],
-  schema: z.ZodMiniType<T>,
+  schema: z.ZodType<T>,
 ): StoredRecord<T> {
   return {
     read: async () => {
@@ -31,10 +31,7 @@ export function createRecord<T>(
   };
 }
 
-export function createAsyncStorageRecord<T>(
-  name: string,
-  schema: z.ZodMiniType<T>,
-): StoredRecord<T> {
+export function createAsyncStorageRecord<T>(name: string, schema: z.ZodType<T>): StoredRecord<T> {
   const key = `ninefold:${name}`;
   return createRecord(
     {

@@ -70,6 +70,16 @@ describe("Preview", () => {
     expect(screen.queryByText(TITLE)).toBeNull();
   });
 
+  it("removes a deleted item from its chip's count", async () => {
+    const device = await renderResult();
+    device.server.items = [];
+
+    await openResult();
+    await pressButton("Back to results");
+
+    expect(screen.getByRole("radio", { name: /^Files/ })).toHaveAccessibleName("Files");
+  });
+
   it("can be retried after a proxy's 404 page", async () => {
     const device = await renderResult();
     device.network.replaceNextResponse(

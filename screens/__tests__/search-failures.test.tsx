@@ -1,9 +1,9 @@
 import { screen } from "@testing-library/react-native";
 
 import { REQUEST_TIMEOUT_MS } from "@/lib/api/transport";
-import { openSearch, pressButton, searchFor } from "@/testing/interactions";
+import { openSearch, pressButton, searchFor, signIn } from "@/testing/interactions";
 import { listSearchParameters } from "@/testing/queries";
-import { renderSearch, renderSignedInApp, restartApp } from "@/testing/render-app";
+import { renderApp, renderSearch, renderSignedInApp, restartApp } from "@/testing/render-app";
 import { advanceTime } from "@/testing/time";
 
 const RESULT_TITLE = "Q1 budget sign-off";
@@ -90,6 +90,14 @@ describe("a failed search", () => {
     },
   );
 
+  it("counts the cached results on the chips", async () => {
+    const device = await renderSearch("budget");
+
+    await repeatSearchAfterRestart(device, "serverError");
+
+    expect(screen.getByRole("radio", { name: "Mail, 27 results" })).toBeOnTheScreen();
+  });
+
   it("shows no cached results that are over 7 days old", async () => {
     const device = await renderSearch("budget");
     jest.setSystemTime(new Date("2027-01-17T09:41:00"));
@@ -159,4 +167,15 @@ describe("Search while offline", () => {
 
     expect(listSearchParameters(device)).toMatchObject([{ q: "budget" }]);
   });
+});
+
+it("does not say that nothing was found while the catalogue is still loading", async () => {
+  const device = await renderApp();
+  device.network.holdNextResponse("GET /apps");
+  await signIn();
+  await openSearch();
+
+  await searchFor("budget");
+
+  expect(screen.queryByText(/Nothing found/)).toBeNull();
 });

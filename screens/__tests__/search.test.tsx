@@ -135,11 +135,13 @@ describe("Show more", () => {
   });
 
   it("disappears after the last page", async () => {
-    await renderSearch("summary");
+    const device = await renderSearch();
+    device.server.items = device.server.items.slice(0, 7);
+    await searchFor("budget");
+
     await pressButton("Show more in Mail");
 
-    const { data } = screen.getByTestId("result-list").props;
-    expect(data.at(-1).group.moreStatus).toBe("none");
+    expect(screen.queryByRole("button", { name: "Show more in Mail" })).toBeNull();
   });
 
   it("repeats no item when a new one shifted the pages", async () => {

@@ -80,6 +80,14 @@ describe("a refused refresh", () => {
     expect(screen.getByText(/Your session has expired/)).toBeOnTheScreen();
   });
 
+  it("prefills the user's email", async () => {
+    const device = await renderSignedInApp();
+
+    await expireSession(device);
+
+    expect(screen.getByLabelText("Work email")).toHaveDisplayValue(MEMBER_EMAIL);
+  });
+
   it("keeps the feedback draft", async () => {
     const device = await renderSignedInApp();
     await openFeedback();

@@ -12,6 +12,8 @@ type SessionState = {
   serverUrl: string | null;
   profile: Profile | null;
   signOutReason: SignOutReason | null;
+  /** Prefills Sign-in after an expiry, and is empty otherwise. */
+  expiredEmail: string;
 };
 
 /** The account and its stored data. Each slice takes its own part. */
@@ -29,6 +31,7 @@ const initialState: SessionState = {
   serverUrl: null,
   profile: null,
   signOutReason: null,
+  expiredEmail: "",
 };
 
 export const sessionSlice = createSlice({
@@ -52,6 +55,7 @@ export const sessionSlice = createSlice({
       state.profile = profile;
     },
     sessionEnded(state, { payload: reason }: PayloadAction<SignOutReason>) {
+      state.expiredEmail = reason === "expired" ? (state.profile?.user.email ?? "") : "";
       state.profile = null;
       state.signOutReason = reason;
     },
