@@ -2,7 +2,6 @@ import escapeHtml from "escape-html";
 import { readFileSync } from "node:fs";
 import path from "node:path";
 
-
 import testLogins from "../test-logins.json";
 
 const STYLESHEET = readFileSync(path.join(__dirname, "pages.css"), "utf8");
