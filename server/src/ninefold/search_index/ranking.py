@@ -10,12 +10,12 @@ from math import ceil
 
 from ninefold.catalogue.apps import AppId
 from ninefold.search_index.criteria import Criteria, Tier, build_tier_index_query
-from ninefold.search_index.periods import MAX_PERIOD_MONTH_COUNT, build_period_query
+from ninefold.search_index.periods import build_period_query
 from ninefold.search_index.reader import IndexReader, ScanResult
 
 MAX_MATCH_COUNT = 100
 # A term in fewer items than this is quicker to scan whole than in two steps.
-MIN_WINDOWED_ITEM_COUNT = 20_000
+MIN_WINDOWED_ITEM_COUNT = 50_000
 FIRST_WINDOW_MONTH_COUNT = 2
 # The next window is this much longer than the match rate so far suggests.
 WINDOW_MARGIN = 1.5
@@ -68,6 +68,4 @@ def rank_matches(
 
 def _build_window_query(months: range, month_count: int) -> str | None:
     """Return the tsquery for the last `month_count` of `months`, or None to scan them all."""
-    if month_count >= min(len(months), MAX_PERIOD_MONTH_COUNT):
-        return None
-    return build_period_query(months[-month_count:])
+    return build_period_query(months[-month_count:]) if month_count < len(months) else None

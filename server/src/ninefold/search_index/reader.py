@@ -20,7 +20,6 @@ from ninefold.search_index.criteria import (
     build_tier_tests,
 )
 from ninefold.search_index.periods import (
-    MAX_PERIOD_MONTH_COUNT,
     build_period_query,
     get_month_index,
 )
@@ -95,13 +94,10 @@ class IndexReader:
         return list(self._connection.scalars(statements.SELECT_ANY_CANDIDATE, parameters))
 
     def _build_record(self, criteria: Criteria) -> dict[str, object]:
-        queries = [build_index_query(criteria)]
-        months = self.get_month_range(criteria)
-        if len(months) <= MAX_PERIOD_MONTH_COUNT:
-            queries.append(build_period_query(months))
+        queries = [build_index_query(criteria), build_period_query(self.get_month_range(criteria))]
         return {
             "app_ids": criteria.filter.app_ids,
-            "index_query": join_requirements(queries),
+            "index_query": join_requirements(filter(None, queries)),
             "modified_from": str(criteria.filter.modified_from or "-infinity"),
             "modified_to": str(criteria.filter.modified_to or "infinity"),
             "has_phrase": any(expanded.clause.is_phrase for expanded in criteria.clauses),
