@@ -45,7 +45,7 @@ const processes: ProcessConfig[] = [
   },
   {
     name: "Worker",
-    command: `${POETRY_RUN_COMMAND} ninefold worker --concurrency 1`,
+    command: `${POETRY_RUN_COMMAND} python -m dev.cli worker --concurrency 1`,
     wait: { stderr: /Worker started/ },
     // CI runs as root, and this worker reads only the tests' own files.
     env: { PYTHONWARNINGS: "ignore:You're running the worker with superuser privileges" },

@@ -3,7 +3,7 @@ import { expect, test } from "@playwright/test";
 import testLogins from "@/dev/test-logins.json";
 
 import { getButton, openTab, signIn } from "./support/app";
-import { captureServerCommand } from "./support/server";
+import { runCli } from "./support/server";
 
 const { member } = testLogins.accounts;
 
@@ -44,5 +44,5 @@ test("feedback submitted offline is queued, then sent on reconnection", async ({
   await context.setOffline(false);
 
   await expect(page.getByTestId("feedback-entry")).toContainText("Sent");
-  expect(captureServerCommand(["ninefold", "feedback", "export"])).toContain(message);
+  expect(runCli(["feedback", "export"])).toContain(message);
 });

@@ -1,4 +1,4 @@
 /** `npm run ninefold -- ARGUMENTS`: the server's command line, on the development database. */
 import { runServerCommand } from "./poetry";
 
-runServerCommand(["ninefold", ...process.argv.slice(2)]);
+runServerCommand(["python", "-m", "dev.cli", ...process.argv.slice(2)]);

@@ -26,19 +26,24 @@ export function captureServerCommand(command: string[], input?: string): string 
   }).trim();
 }
 
+/** Runs `ninefold` with `cliArguments`. */
+export function runCli(cliArguments: string[], input?: string): string {
+  return captureServerCommand(["python", "-m", "dev.cli", ...cliArguments], input);
+}
+
 /** Adds a member with the test password. They can read the items shared with the organisation. */
 export function addMember(): Account {
   const email = `robin.${randomUUID().slice(0, 8)}@harbourline.example`;
   const name = "Robin Ashworth";
-  captureServerCommand(
-    ["ninefold", "member", "add", "--email", email, "--name", name, "--password-stdin"],
+  runCli(
+    ["member", "add", "--email", email, "--name", name, "--password-stdin"],
     testLogins.password,
   );
   return { email };
 }
 
 export function suspendMember({ email }: Account): void {
-  captureServerCommand(["ninefold", "member", "suspend", "--email", email]);
+  runCli(["member", "suspend", "--email", email]);
 }
 
 /** Pushes a PDF from a new source, and shares it with the organisation. */
@@ -47,7 +52,7 @@ export async function pushPdf(
   content: Buffer,
   fields: Pick<IngestItem, "title" | "owner" | "modifiedAt">,
 ): Promise<void> {
-  const key = captureServerCommand(["ninefold", "source", "create", "--name", randomUUID()]);
+  const key = runCli(["source", "create", "--name", randomUUID()]);
   const item = {
     ...fields,
     externalId: fields.title,
