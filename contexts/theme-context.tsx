@@ -1,6 +1,6 @@
 import { setBackgroundColorAsync } from "expo-system-ui";
 import { createContext, type ReactElement, type ReactNode, use, useEffect, useState } from "react";
-import { useColorScheme } from "react-native";
+import { Appearance as SystemAppearance, useColorScheme } from "react-native";
 
 import { type Theme, themes } from "@/constants/theme";
 import { appearanceRecord } from "@/lib/storage/device-records";
@@ -32,6 +32,12 @@ export function ThemeProvider({ children }: ThemeProviderProps): ReactElement | 
     // The native root view shows during screen transitions and behind the keyboard.
     void setBackgroundColorAsync(theme.colors.background);
   }, [theme]);
+
+  useEffect(() => {
+    // Applies the choice to what the system draws: scroll bars, the share sheet, the browser.
+    if (appearance === null) return;
+    SystemAppearance.setColorScheme(appearance === "system" ? "unspecified" : appearance);
+  }, [appearance]);
 
   function saveAppearance(nextAppearance: Appearance): void {
     setAppearance(nextAppearance);
