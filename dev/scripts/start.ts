@@ -8,6 +8,7 @@ import { getServerEnvironment } from "./server-environment";
 
 // On a phone, localhost is the phone. Every URL therefore has this computer's network address.
 const host = process.env.NINEFOLD_DEV_HOST || findNetworkAddress() || "127.0.0.1";
+const listenHost = process.env.NINEFOLD_DEV_HOST || "0.0.0.0";
 const apiPort = Number(process.env.NINEFOLD_DEV_API_PORT || 8000);
 const expoPort = Number(process.env.NINEFOLD_DEV_EXPO_PORT || 8081);
 
@@ -36,14 +37,14 @@ const { result } = concurrently(
   [
     {
       command: [
-        `${POETRY_RUN_COMMAND} python -m dev.server serve --host ${host} --port ${apiPort}`,
+        `${POETRY_RUN_COMMAND} python -m dev.server serve --host ${listenHost} --port ${apiPort}`,
         `--preview-url ${previewUrl} --expo-url exp://${host}:${expoPort}`,
       ].join(" "),
       env: getServerEnvironment(),
     },
     {
       command: [
-        `node --import tsx dev/identity-provider/main.ts --host ${host}`,
+        `node --import tsx dev/identity-provider/main.ts --host ${listenHost}`,
         `--issuer ${issuerUrl} --redirect-uri ${apiUrl}/auth/sso/callback`,
       ].join(" "),
     },
