@@ -50,8 +50,7 @@ export function FeedbackScreen(): ReactElement {
     const status = await submit();
     if (status === "sent") showConfirmationToast("Thanks for your feedback");
     if (status === "queued") showConfirmationToast("Saved. We'll send it as soon as we can.");
-    if (status === "failed")
-      showErrorToast("Couldn't send your feedback. Your text is kept below.");
+    if (status === "failed") showErrorToast("Couldn't send your feedback. Your text is kept.");
   }
 
   function handleEdit(entry: FeedbackEntry): void {
