@@ -6,7 +6,7 @@ import type { ItemType, SearchFilters, SortOrder } from "@/lib/types";
 import { useStoreDispatch, useStoreSelector } from "@/store/hooks";
 import { DEFAULT_SORT, filtersChanged, sortChanged } from "@/store/slices/search-slice";
 
-export type FilterDraft = Omit<SearchFilters, "appIds" | "contactIds"> & { sort: SortOrder };
+type FilterDraft = Omit<SearchFilters, "appIds" | "contactIds"> & { sort: SortOrder };
 
 type FilterForm = {
   draft: FilterDraft;

@@ -24,7 +24,7 @@ export function useLauncher(): Launcher {
     setFallback(null);
   }
 
-  function open(app: SuiteApp, url: string | null, webUrl: string): void {
+  function openLink(app: SuiteApp, url: string | null, webUrl: string): void {
     const showFallback = (): void => setFallback({ app, storeUrl: app.storeUrl, webUrl });
     if (url === null) {
       showFallback();
@@ -34,10 +34,11 @@ export function useLauncher(): Launcher {
   }
 
   return {
-    openApp: (app) => open(app, app.launchUrl, app.webUrl),
+    openApp: (app) => openLink(app, app.launchUrl, app.webUrl),
     openItem: (item) => {
       const app = apps.find(({ id }) => id === item.appId);
-      if (app) open(app, item.deepLink ?? item.webUrl ?? app.launchUrl, item.webUrl ?? app.webUrl);
+      if (app)
+        openLink(app, item.deepLink ?? item.webUrl ?? app.launchUrl, item.webUrl ?? app.webUrl);
     },
     fallback,
     dismissFallback,

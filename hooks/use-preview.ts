@@ -7,7 +7,7 @@ import type { ItemPreview } from "@/lib/types";
 import { useStoreDispatch } from "@/store/hooks";
 import { itemBecameUnavailable } from "@/store/slices/search-slice";
 
-export type PreviewState =
+type PreviewState =
   | { status: "loading" | "offline" | "failed" | "unavailable" }
   | { status: "ready"; preview: ItemPreview };
 

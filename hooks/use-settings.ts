@@ -11,7 +11,6 @@ type Settings = {
   /** The server's settings, or the defaults until they load, with this phone's changes applied. */
   settings: SettingsValues;
   orderedApps: SuiteApp[];
-  isSyncPending: boolean;
   /** A pending change would be lost if the app closed now. */
   isStorageFull: boolean;
   update: (changes: Partial<SettingsValues>) => void;
@@ -33,7 +32,6 @@ export function useSettings(): Settings {
   return {
     settings: { ...values, defaultAppId: isDefaultAppAvailable ? values.defaultAppId : "all" },
     orderedApps,
-    isSyncPending: changes !== undefined,
     isStorageFull: isStorageFull && changes !== undefined,
     update: (newChanges) => dispatch(changeSettings(newChanges)),
     moveApp: (fromIndex, toIndex) => {

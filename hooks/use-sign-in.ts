@@ -34,7 +34,7 @@ export function useSignIn(): SignInForm {
   const [error, setError] = useState<ApiError | null>(null);
   const [pendingMethod, setPendingMethod] = useState<SignInMethod | null>(null);
 
-  function submit(method: SignInMethod): void {
+  function submitForm(method: SignInMethod): void {
     if (pendingMethod !== null) return;
     const trimmedEmail = email.trim();
     const nextEmailError = validateEmail(trimmedEmail);
@@ -68,8 +68,8 @@ export function useSignIn(): SignInForm {
     error,
     notice: signOutReason === "requested" ? null : signOutReason,
     pendingMethod,
-    signInWithPassword: () => submit("password"),
-    signInWithSso: () => submit("sso"),
+    signInWithPassword: () => submitForm("password"),
+    signInWithSso: () => submitForm("sso"),
   };
 }
 

@@ -4,8 +4,7 @@ import { useAccountScope } from "@/contexts/account-scope-context";
 import { getStatusWithoutData } from "@/lib/api/queries";
 import type { SearchItem } from "@/lib/types";
 
-export type ThumbnailState =
-  { status: "none" | "loading" | "failed" } | { status: "ready"; uri: string };
+type ThumbnailState = { status: "none" | "loading" | "failed" } | { status: "ready"; uri: string };
 
 /** The image lives only in the account's query cache. Render it with `cachePolicy="none"`. */
 export function useThumbnail({ id, thumbnailKey }: SearchItem): ThumbnailState {

@@ -9,7 +9,7 @@ import { addSyncListeners } from "@/store/middleware/sync";
 import { rootReducer } from "@/store/root-reducer";
 import type { AppDispatch, RootState, StoreDependencies } from "@/store/types";
 
-export type AppStore = Store<RootState> & {
+type AppStore = Store<RootState> & {
   dispatch: AppDispatch;
   /** The scope changes together with the session's state, so `subscribe` reports its changes too. */
   getAccountScope: () => AccountScope | null;

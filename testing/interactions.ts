@@ -9,7 +9,7 @@ export const ADMIN_EMAIL = testLogins.accounts.admin.email;
 
 type Element = Parameters<typeof fireEvent>[0];
 
-export async function pressElement(element: Element): Promise<void> {
+async function pressElement(element: Element): Promise<void> {
   fireEvent.press(element);
   await flushUpdates();
 }

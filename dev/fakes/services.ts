@@ -4,7 +4,7 @@ import type { Services } from "@/lib/services";
 
 const REDIRECT_URI = "ninefold://auth/sso";
 
-export const FAKE_SERVER_URL = `https://search.${ORGANISATION.domain}`;
+const FAKE_SERVER_URL = `https://search.${ORGANISATION.domain}`;
 
 /** Connects the app to `server`. Single sign-on succeeds at once for the organisation's domain. */
 export function createFakeServices(

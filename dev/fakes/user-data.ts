@@ -14,7 +14,7 @@ export type UserData = {
   feedback: FeedbackRequest[];
 };
 
-export type SavedSearchSeed = {
+type SavedSearchSeed = {
   name: string;
   query: string;
   filters?: Partial<SearchFilters>;

@@ -29,7 +29,7 @@ export async function sendRequest<T>(
   { accessToken, signals = [] }: RequestOptions = {},
 ): Promise<T> {
   const controller = new AbortController();
-  const abort = (): void => controller.abort();
+  const abortRequest = (): void => controller.abort();
   const client = createClient<paths>({
     baseUrl: connection.serverUrl,
     fetch: connection.fetch,
@@ -38,8 +38,8 @@ export async function sendRequest<T>(
   });
 
   throwIfCancelled(signals);
-  const timer = setTimeout(abort, REQUEST_TIMEOUT_MS);
-  signals.forEach((signal) => signal.addEventListener("abort", abort));
+  const timer = setTimeout(abortRequest, REQUEST_TIMEOUT_MS);
+  signals.forEach((signal) => signal.addEventListener("abort", abortRequest));
   let result: ClientResult<T>;
   try {
     result = await operation(client);
@@ -49,7 +49,7 @@ export async function sendRequest<T>(
     throw new ApiError("network", `The request did not complete: ${String(error)}`);
   } finally {
     clearTimeout(timer);
-    signals.forEach((signal) => signal.removeEventListener("abort", abort));
+    signals.forEach((signal) => signal.removeEventListener("abort", abortRequest));
   }
   throwIfCancelled(signals);
   return readResult(result);

@@ -7,7 +7,7 @@ import type { Services } from "@/lib/services";
 const LATE_REDIRECT_TIMEOUT_MS = 1_000;
 
 export function createAuthBrowser(redirectUri: string): Services["authBrowser"] {
-  async function open(authorizationUrl: string): Promise<string | null> {
+  async function openAuthSession(authorizationUrl: string): Promise<string | null> {
     let deliveredUrl: string | null = null;
     const subscription = Linking.addEventListener("url", ({ url }) => {
       if (url.startsWith(redirectUri)) deliveredUrl = url;
@@ -24,5 +24,5 @@ export function createAuthBrowser(redirectUri: string): Services["authBrowser"] 
     }
   }
 
-  return { redirectUri, open };
+  return { redirectUri, open: openAuthSession };
 }

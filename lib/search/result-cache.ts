@@ -6,7 +6,7 @@ const MAX_ENTRY_COUNT = 30;
 const MAX_BYTE_COUNT = 1_000_000;
 const MAX_AGE_MS = 7 * 24 * 60 * 60 * 1_000;
 
-export type CacheEntry = { results: SearchResults; cachedAt: number; byteCount: number };
+type CacheEntry = { results: SearchResults; cachedAt: number; byteCount: number };
 
 /** Newest first. */
 export type ResultCache = CacheEntry[];
@@ -20,16 +20,16 @@ export function addToCache(cache: ResultCache, results: SearchResults, now: numb
 
 /** Keeps the newest entries that fit the limits on count, size and age. */
 export function pruneCache(cache: ResultCache, now: number): ResultCache {
-  const keptEntries: ResultCache = [];
+  const retainedEntries: ResultCache = [];
   let totalByteCount = 0;
   for (const entry of cache) {
     // The absolute value also expires entries that were written while the clock was ahead.
     const isExpired = Math.abs(now - entry.cachedAt) > MAX_AGE_MS;
     if (isExpired || totalByteCount + entry.byteCount > MAX_BYTE_COUNT) continue;
-    keptEntries.push(entry);
+    retainedEntries.push(entry);
     totalByteCount += entry.byteCount;
   }
-  return keptEntries.slice(0, MAX_ENTRY_COUNT);
+  return retainedEntries.slice(0, MAX_ENTRY_COUNT);
 }
 
 export function findInCache(cache: ResultCache, criteria: SearchCriteria): SearchResults | null {

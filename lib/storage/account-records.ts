@@ -77,17 +77,20 @@ const outboxSchema = z.object({
 
 /** Every key names the server and the user, so that no account reads another's data. */
 export function createAccountRecords(serverUrl: string, userId: string): AccountRecords {
-  function create<T>(name: string, schema: z.ZodType<T>): StoredRecord<T> {
+  function createAccountRecord<T>(name: string, schema: z.ZodType<T>): StoredRecord<T> {
     return createAsyncStorageRecord(`${serverUrl}:${userId}:${name}`, schema);
   }
 
   return {
-    apps: create<SuiteApp[]>("apps", z.array(suiteAppSchema)),
-    settings: create<SearchSettings>("settings", settingsSchema),
-    savedSearches: create<SavedSearch[]>("saved-searches", z.array(savedSearchSchema)),
-    history: create<RecentSearch[]>("history", z.array(recentSearchSchema)),
-    resultCache: create<ResultCache>("result-cache", z.array(cacheEntrySchema)),
-    outbox: create<Outbox>("outbox", outboxSchema),
-    interruptedSearch: create<SearchDefinition>("interrupted-search", searchDefinitionSchema),
+    apps: createAccountRecord<SuiteApp[]>("apps", z.array(suiteAppSchema)),
+    settings: createAccountRecord<SearchSettings>("settings", settingsSchema),
+    savedSearches: createAccountRecord<SavedSearch[]>("saved-searches", z.array(savedSearchSchema)),
+    history: createAccountRecord<RecentSearch[]>("history", z.array(recentSearchSchema)),
+    resultCache: createAccountRecord<ResultCache>("result-cache", z.array(cacheEntrySchema)),
+    outbox: createAccountRecord<Outbox>("outbox", outboxSchema),
+    interruptedSearch: createAccountRecord<SearchDefinition>(
+      "interrupted-search",
+      searchDefinitionSchema,
+    ),
   };
 }

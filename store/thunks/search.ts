@@ -14,7 +14,7 @@ import {
 } from "@/store/slices/search-slice";
 import type { AppThunk } from "@/store/types";
 
-export const SLOW_SEARCH_MS = 8_000;
+const SLOW_SEARCH_MS = 8_000;
 
 export function openNewSearch(defaultAppId: SettingsValues["defaultAppId"]): AppThunk {
   return (dispatch, getState) => {
