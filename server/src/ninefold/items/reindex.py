@@ -9,6 +9,7 @@ from sqlalchemy.orm import Session
 from ninefold.accounts.models import Membership, User
 from ninefold.contacts.service import register_member
 from ninefold.items.models import Item
+from ninefold.search_index.statistics import clear_statistics
 from ninefold.search_index.vocabulary import clear_vocabulary
 from ninefold.search_index.writer import index_items
 from ninefold.sources.lock import lock_content
@@ -31,6 +32,7 @@ def rebuild_index(
         register_member(session, organisation_id, user)
 
     clear_vocabulary(session, organisation_id)
+    clear_statistics(session, organisation_id)
     items = select(Item).filter_by(organisation_id=organisation_id)
     for batch in session.scalars(items, execution_options={"yield_per": BATCH_SIZE}).partitions():
         index_items(session, organisation_id, batch)

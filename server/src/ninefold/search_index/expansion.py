@@ -1,7 +1,6 @@
 """Finds the other terms and the members that each clause of a query stands for."""
 
 import json
-import math
 from collections.abc import Sequence
 from dataclasses import dataclass
 from uuid import UUID
@@ -28,10 +27,10 @@ _SELECT_EXPANSIONS = text(f"""
             WHERE organisation_id = :organisation_id AND name_vector @@ clause.name_query
         ) AS contact_ids,
         greatest(inflections.item_count, completions.item_count, 0) AS last_term_item_count,
-        (
-            SELECT min(estimated_item_count) FROM vocabulary_terms
+        ARRAY(
+            SELECT estimated_item_count FROM vocabulary_terms
             WHERE organisation_id = :organisation_id AND term = ANY(clause.leading_terms)
-        ) AS leading_term_item_count
+        ) AS leading_term_item_counts
     FROM
         ROWS FROM (json_to_recordset(CAST(:clauses AS json)) AS (
             leading_terms text[], stem text, prefix text, name_query tsquery
@@ -61,8 +60,8 @@ class ExpandedClause:
     completions: Sequence[str] | None = ()
     # Members whose account name matches the clause.
     contact_ids: Sequence[UUID] = ()
-    # About how many of the organisation's items have the clause's rarest term.
-    estimated_item_count: float = math.inf
+    # About how many of the organisation's items have each term, where that is known.
+    estimated_item_counts: Sequence[int] = ()
 
 
 def expand_clauses(
@@ -97,13 +96,11 @@ def _build_expanded_clause(clause: Clause, row: RowMapping) -> ExpandedClause:
     has_unlisted_completions = clause.prefix_scope is not PrefixScope.NONE and (
         len(clause.terms[-1]) <= PREFIX_LEXEME_LENGTH or len(row.completions) > MAX_COMPLETION_COUNT
     )
-    item_counts = [math.inf if has_unlisted_completions else float(row.last_term_item_count)]
-    if row.leading_term_item_count is not None:
-        item_counts.append(row.leading_term_item_count)
+    last_term_item_counts = [] if has_unlisted_completions else [int(row.last_term_item_count)]
     return ExpandedClause(
         clause,
         inflections=row.inflections if clause.is_stemmed else (),
         completions=None if has_unlisted_completions else row.completions,
         contact_ids=row.contact_ids,
-        estimated_item_count=min(item_counts),
+        estimated_item_counts=row.leading_term_item_counts + last_term_item_counts,
     )

@@ -44,13 +44,18 @@ class SearchEntry(Base):
 
 
 class IndexState(Base):
+    """Exists for each app that has had an entry."""
+
     __tablename__ = "index_states"
 
     organisation_id: Mapped[UUID] = mapped_column(
         ForeignKey("organisations.id", ondelete="CASCADE"), primary_key=True
     )
-    # No entry of the organisation has a later `modified_at`.
+    app_id: Mapped[AppId] = mapped_column(primary_key=True)
+    # No entry of the app has a later `modified_at`.
     newest_time: Mapped[datetime]
+    # The number of entries written, of which the terms' estimates are shares.
+    estimated_item_count: Mapped[int] = mapped_column(BigInteger)
 
 
 class VocabularyTerm(Base):

@@ -6,17 +6,21 @@ page only through a better title, so only titles are scanned further back. If no
 is scanned. The result is always that of one scan of everything.
 """
 
+from collections.abc import Iterable
 from math import ceil
 
 from ninefold.catalogue.apps import AppId
 from ninefold.search_index.criteria import Criteria, Tier, build_tier_index_query
 from ninefold.search_index.periods import build_period_query
 from ninefold.search_index.reader import IndexReader, ScanResult
+from ninefold.search_index.statistics import estimate_match_share
 
 MAX_MATCH_COUNT = 100
-# A term in fewer items than this is quicker to scan whole than in two steps.
-MIN_WINDOWED_ITEM_COUNT = 50_000
-FIRST_WINDOW_MONTH_COUNT = 2
+# The first window is sized to hold about this many matches, readable or not.
+FIRST_WINDOW_CANDIDATE_COUNT = 2_000
+TYPICAL_HISTORY_MONTH_COUNT = 60
+# The newest month may have only begun.
+MIN_WINDOW_MONTH_COUNT = 2
 # The next window is this much longer than the match rate so far suggests.
 WINDOW_MARGIN = 1.5
 
@@ -26,19 +30,14 @@ def rank_matches(
 ) -> dict[AppId, ScanResult]:
     """Return each app's first `row_limit` matches. Counts stop soon after what a page needs."""
     count_limit = max(MAX_MATCH_COUNT, row_limit + 1)
-    months = reader.get_month_range(criteria)
+    month_ranges = reader.get_month_ranges(criteria.filter)
+    month_counts = _estimate_month_counts(reader, criteria, month_ranges)
     results: dict[AppId, ScanResult] = {}
-    is_rare = any(
-        expanded.estimated_item_count < MIN_WINDOWED_ITEM_COUNT
-        for expanded in criteria.required_clauses
-    )
-    first_month_count = len(months) if is_rare else FIRST_WINDOW_MONTH_COUNT
-    month_counts = dict.fromkeys(criteria.filter.app_ids, first_month_count)
     title_queries: dict[AppId, str] = {}
 
     while month_counts or title_queries:
         window_queries = {
-            app_id: _build_window_query(months, month_count)
+            app_id: build_period_query(month_ranges[app_id][-month_count:])
             for app_id, month_count in month_counts.items()
         }
         scan_results = reader.find_matches(
@@ -56,7 +55,7 @@ def rank_matches(
         for app_id, window_query in window_queries.items():
             result = results[app_id] = scan_results[app_id]
             month_count = month_counts.pop(app_id)
-            if window_query is None:
+            if window_query is None or month_count >= len(month_ranges[app_id]):
                 continue
             if result.match_count < count_limit:
                 growth = WINDOW_MARGIN * count_limit / max(result.match_count, 1)
@@ -66,6 +65,14 @@ def rank_matches(
     return results
 
 
-def _build_window_query(months: range, month_count: int) -> str | None:
-    """Return the tsquery for the last `month_count` of `months`, or None to scan them all."""
-    return build_period_query(months[-month_count:]) if month_count < len(months) else None
+def _estimate_month_counts(
+    reader: IndexReader, criteria: Criteria, app_ids: Iterable[AppId]
+) -> dict[AppId, int]:
+    """Return the length of each app's first window."""
+    match_share = estimate_match_share(criteria, reader.statistics)
+    month_counts = {}
+    for app_id in app_ids:
+        candidate_count = max(match_share * reader.statistics[app_id].estimated_item_count, 1)
+        month_count = TYPICAL_HISTORY_MONTH_COUNT * FIRST_WINDOW_CANDIDATE_COUNT / candidate_count
+        month_counts[app_id] = max(ceil(month_count), MIN_WINDOW_MONTH_COUNT)
+    return month_counts

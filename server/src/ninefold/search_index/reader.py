@@ -3,7 +3,7 @@
 import json
 from collections.abc import Mapping, Sequence
 from dataclasses import dataclass, field
-from datetime import datetime
+from datetime import UTC, datetime
 from typing import NamedTuple
 
 from sqlalchemy.orm import Session
@@ -23,7 +23,9 @@ from ninefold.search_index.periods import (
     build_period_query,
     get_month_index,
 )
-from ninefold.search_index.syntax import join_requirements
+from ninefold.search_index.statistics import AppStatistics
+
+EARLIEST_TIME = datetime.min.replace(tzinfo=UTC)
 
 
 class Match(NamedTuple):
@@ -46,16 +48,22 @@ class IndexReader:
         self.caller = caller
         self._connection = session.connection()
         self._caller_parameters = build_caller_parameters(caller)
-        self.newest_time: datetime = self._connection.execute(
-            statements.BEGIN_READING, self._caller_parameters
-        ).scalar_one()
+        rows = self._connection.execute(statements.BEGIN_READING, self._caller_parameters).all()
+        self.statistics = {
+            app_id: AppStatistics(newest_time, item_count)
+            for app_id, newest_time, item_count, *_ in rows
+        }
 
-    def get_month_range(self, criteria: Criteria) -> range:
-        """Return the months in which a match of `criteria` can have been modified."""
-        modified_from, modified_to = criteria.filter.modified_from, criteria.filter.modified_to
-        last_month = get_month_index(min(self.newest_time, modified_to or self.newest_time))
-        first_month = get_month_index(modified_from) if modified_from else 0
-        return range(min(first_month, last_month), last_month + 1)
+    def get_month_ranges(self, index_filter: IndexFilter) -> dict[AppId, range]:
+        """Return the apps that can have a match, each with the months in which it can."""
+        start = index_filter.modified_from or EARLIEST_TIME
+        month_ranges = {}
+        for app_id in filter(self.statistics.get, index_filter.app_ids):
+            newest_time = self.statistics[app_id].newest_time
+            end = min(newest_time, index_filter.modified_to or newest_time)
+            if start <= end:
+                month_ranges[app_id] = range(get_month_index(start), get_month_index(end) + 1)
+        return month_ranges
 
     def find_matches(
         self,
@@ -67,10 +75,7 @@ class IndexReader:
         count_limit: int,
     ) -> dict[str, ScanResult]:
         """Scan each app in `restrictions`, narrowed by its tsquery if it has one."""
-        record = self._build_record(criteria) | {
-            "app_ids": list(restrictions),
-            "restrictions": list(restrictions.values()),
-        }
+        record = _build_record(criteria, restrictions)
         limits = {"is_tiered": is_tiered, "row_limit": row_limit, "count_limit": count_limit}
         parameters = self._build_parameters([record]) | build_tier_tests(criteria) | limits
         rows = self._connection.execute(statements.SELECT_MATCHES, parameters).all()
@@ -83,26 +88,40 @@ class IndexReader:
 
     def count_matches(self, criteria_list: Sequence[Criteria], count_limit: int) -> list[int]:
         """Return the number of matches of each criteria in all its apps, up to `count_limit`."""
-        records = [self._build_record(criteria) for criteria in criteria_list]
+        records = [self._build_whole_scan_record(criteria) for criteria in criteria_list]
         parameters = self._build_parameters(records) | {"count_limit": count_limit}
         return list(self._connection.scalars(statements.COUNT_MATCHES, parameters))
 
     def find_sample_item_ids(self, index_filters: Sequence[IndexFilter]) -> list[str]:
         """Return the id of one item for each filter that selects any."""
-        records = [self._build_record(Criteria([], index_filter)) for index_filter in index_filters]
+        records = [
+            self._build_whole_scan_record(Criteria([], index_filter))
+            for index_filter in index_filters
+        ]
         parameters = self._build_parameters(records)
         return list(self._connection.scalars(statements.SELECT_ANY_CANDIDATE, parameters))
 
-    def _build_record(self, criteria: Criteria) -> dict[str, object]:
-        queries = [build_index_query(criteria), build_period_query(self.get_month_range(criteria))]
-        return {
-            "app_ids": criteria.filter.app_ids,
-            "index_query": join_requirements(filter(None, queries)),
-            "modified_from": str(criteria.filter.modified_from or "-infinity"),
-            "modified_to": str(criteria.filter.modified_to or "infinity"),
-            "has_phrase": any(expanded.clause.is_phrase for expanded in criteria.clauses),
-            "text_checks": [build_text_check(expanded) for expanded in criteria.clauses],
+    def _build_whole_scan_record(self, criteria: Criteria) -> dict[str, object]:
+        period_queries = {
+            app_id: build_period_query(months)
+            for app_id, months in self.get_month_ranges(criteria.filter).items()
         }
+        return _build_record(criteria, period_queries)
 
     def _build_parameters(self, records: list[dict[str, object]]) -> dict[str, object]:
         return self._caller_parameters | {"criteria": json.dumps(records)}
+
+
+def _build_record(
+    criteria: Criteria, restrictions: Mapping[AppId, str | None]
+) -> dict[str, object]:
+    """Return one element of a statement's `:criteria`."""
+    return {
+        "app_ids": list(restrictions),
+        "restrictions": list(restrictions.values()),
+        "index_query": build_index_query(criteria),
+        "modified_from": str(criteria.filter.modified_from or "-infinity"),
+        "modified_to": str(criteria.filter.modified_to or "infinity"),
+        "has_phrase": any(expanded.clause.is_phrase for expanded in criteria.clauses),
+        "text_checks": [build_text_check(expanded) for expanded in criteria.clauses],
+    }

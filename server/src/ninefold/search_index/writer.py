@@ -1,20 +1,19 @@
 """Writes the search index. The caller holds the organisation's content lock."""
 
 from collections.abc import Sequence
-from datetime import datetime
 from typing import cast
 from uuid import UUID
 
 import psycopg
 from sqlalchemy import Update, delete, func, update
-from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.orm import Session
 
 from ninefold.items.models import Item
 from ninefold.search_index.entries import build_entry
 from ninefold.search_index.merging import merge_pending_lists, raise_merge_limits
-from ninefold.search_index.models import IndexState, SearchEntry
+from ninefold.search_index.models import SearchEntry
+from ninefold.search_index.statistics import record_items
 from ninefold.search_index.vocabulary import add_terms
 
 _COLUMN_NAMES = SearchEntry.__table__.columns.keys()
@@ -31,7 +30,7 @@ def index_items(session: Session, organisation_id: UUID, items: Sequence[Item]) 
     raise_merge_limits(session)
     term_sets = _copy_entries(session, items)
     add_terms(session, organisation_id, term_sets)
-    _advance_newest_time(session, organisation_id, max(item.modified_at for item in items))
+    record_items(session, organisation_id, items)
     merge_pending_lists(session, {item.app_id for item in items})
 
 
@@ -73,18 +72,6 @@ def _copy_entries(session: Session, items: Sequence[Item]) -> list[set[str]]:
         # Callers handle an outage as SQLAlchemy reports it.
         raise OperationalError(_COPY_ENTRIES, None, error) from error
     return term_sets
-
-
-def _advance_newest_time(session: Session, organisation_id: UUID, time: datetime) -> None:
-    session.execute(
-        insert(IndexState)
-        .values(organisation_id=organisation_id, newest_time=time)
-        .on_conflict_do_update(
-            index_elements=[IndexState.organisation_id],
-            set_={"newest_time": time},
-            where=IndexState.newest_time < time,
-        )
-    )
 
 
 def _update_entries(session: Session, statement: Update) -> None:

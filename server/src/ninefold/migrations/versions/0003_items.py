@@ -118,7 +118,9 @@ def create_lookup_tables() -> None:
     op.create_table(
         "index_states",
         sa.Column("organisation_id", sa.Uuid, primary_key=True),
+        sa.Column("app_id", sa.String(32), primary_key=True),
         sa.Column("newest_time", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("estimated_item_count", sa.BigInteger, nullable=False),
         build_foreign_key(["organisation_id"], "organisations", ["id"]),
     )
     op.create_table(
