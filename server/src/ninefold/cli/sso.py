@@ -8,7 +8,6 @@ from ninefold.cli.context import OrganisationOption, open_organisation
 from ninefold.cli.secret_input import read_secret
 from ninefold.errors import InvalidInputError
 from ninefold.schemas import validate_web_url
-from ninefold.sso.client import check_discovery
 from ninefold.sso.errors import SsoError
 from ninefold.sso.providers import configure_provider, disable_provider
 
@@ -42,6 +41,9 @@ def configure_sso(
     domain: OrganisationOption = None,
 ) -> None:
     """Set the organisation's OpenID Connect provider, after reading its discovery document."""
+    # Imported here so that other commands do not pay for loading Authlib.
+    from ninefold.sso.client import check_discovery
+
     client_secret = read_secret("client secret")
     with open_organisation(domain) as (session, organisation):
         provider = configure_provider(

@@ -98,7 +98,7 @@ def _read_text(part: Message, parts: _MessageParts) -> str:
     # A multipart whose boundary never appears arrives here as plain text.
     if content_type not in _BODY_CONTENT_TYPES and part.get_content_maintype() != "multipart":
         return ""
-    text = decode_text(_decode_payload(part), part.get_content_charset())
+    text = _decode_body(part)
     if content_type == "text/html":
         parts.html_documents.append(text)
         return html_to_text(text)
@@ -148,6 +148,14 @@ def _convert_attachment(part: Message, number: int, message_item: ImportedItem) 
         body="",
         file=ImportedFile(BytesIO(_decode_payload(part)), mime_type),
     )
+
+
+def _decode_body(part: Message) -> str:
+    data, charset = _decode_payload(part), part.get_content_charset("us-ascii")
+    # Most mail is ASCII, which needs no detection unless it has the escapes of ISO 2022.
+    if charset == "us-ascii" and data.isascii() and b"\x1b" not in data:
+        return data.decode()
+    return decode_text(data, charset)
 
 
 def _is_base64(part: Message) -> bool:
