@@ -70,7 +70,7 @@ def count_new_matches(
     criteria_by_index = {}
     for index, (search, clauses) in enumerate(zip(searches, clause_lists, strict=True)):
         expanded_clauses = list(islice(expansions, len(clauses)))
-        if clauses and search.since < reader.newest_time:
+        if clauses:
             index_filter = build_index_filter(caller, search.filters, time_zone)
             first_new_time = search.since + datetime.resolution
             modified_from = max(first_new_time, index_filter.modified_from or first_new_time)
