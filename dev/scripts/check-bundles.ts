@@ -1,6 +1,8 @@
 /** Fails when a production bundle, exported with source maps, has a module from dev/. */
-import { readdirSync, readFileSync, statSync } from "node:fs";
+import { readdirSync, readFileSync } from "node:fs";
 import path from "node:path";
+
+import testLogins from "../test-logins.json";
 
 const exportDirectory = process.argv[2] ?? "dist";
 
@@ -22,7 +24,13 @@ function checkBundle(platform: string): void {
     throw new Error(`The ${platform} bundle contains ${devSources.join(", ")}.`);
   }
 
-  const megabytes = statSync(mapPath.replace(/\.map$/, "")).size / 1e6;
+  // A Hermes source map omits JSON modules, so the test logins are found by their content.
+  const bundle = readFileSync(mapPath.replace(/\.map$/, ""));
+  if (bundle.includes(testLogins.password)) {
+    throw new Error(`The ${platform} bundle contains the password from dev/test-logins.json.`);
+  }
+
+  const megabytes = bundle.length / 1e6;
   console.log(`${platform}: ${megabytes.toFixed(2)} MB, ${sources.length} modules, none from dev/`);
 }
 
