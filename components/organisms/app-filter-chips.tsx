@@ -3,7 +3,7 @@ import { type LayoutRectangle, type ScrollView, useWindowDimensions } from "reac
 import { useReducedMotion } from "react-native-reanimated";
 
 import { Chip } from "@/components/atoms/chip";
-import { ChipRow } from "@/components/molecules/chip-row";
+import { ChipScrollView } from "@/components/molecules/chip-scroll-view";
 import { Icon } from "@/components/ui/icon";
 import { appColors, iconSizes } from "@/constants/theme";
 import { formatMatchCount, formatResultCount } from "@/lib/format/counts";
@@ -43,7 +43,7 @@ export function AppFilterChips({
   }
 
   return (
-    <ChipRow ref={rowRef} role="radiogroup" aria-label="App to search">
+    <ChipScrollView ref={rowRef} role="radiogroup" aria-label="App to search">
       <Chip label="All" isSelected={selectedAppId === null} onPress={() => onSelect(null)} />
       {apps.map(({ id, name }) => {
         const matchCount = matchCounts[id];
@@ -69,6 +69,6 @@ export function AppFilterChips({
           />
         );
       })}
-    </ChipRow>
+    </ChipScrollView>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 
 import { Chip } from "@/components/atoms/chip";
-import { ChipRow } from "@/components/molecules/chip-row";
+import { ChipScrollView } from "@/components/molecules/chip-scroll-view";
 import { Icon } from "@/components/ui/icon";
 import { iconSizes } from "@/constants/theme";
 import { formatNewMatchCount } from "@/lib/format/counts";
@@ -26,7 +26,7 @@ export function SavedSearchShortcuts({
   if (savedSearches.length === 0) return null;
 
   return (
-    <ChipRow>
+    <ChipScrollView>
       {savedSearches.slice(0, MAX_SHORTCUT_COUNT).map((savedSearch) => {
         const newMatchLabel = formatNewMatchCount(newMatchCounts[savedSearch.id]);
         return (
@@ -40,6 +40,6 @@ export function SavedSearchShortcuts({
           />
         );
       })}
-    </ChipRow>
+    </ChipScrollView>
   );
 }

@@ -4,12 +4,12 @@ import { ScrollView, type ScrollViewProps, StyleSheet } from "react-native";
 import { CHIP_HIT_SLOP } from "@/components/atoms/chip";
 import { spacing } from "@/constants/theme";
 
-type ChipRowProps = Pick<ScrollViewProps, "role" | "aria-label" | "children"> & {
+type ChipScrollViewProps = Pick<ScrollViewProps, "role" | "aria-label" | "children"> & {
   ref?: Ref<ScrollView>;
 };
 
 /** One line of chips that scrolls to the edges of the screen. */
-export function ChipRow(scrollViewProps: ChipRowProps): ReactElement {
+export function ChipScrollView(scrollViewProps: ChipScrollViewProps): ReactElement {
   return (
     <ScrollView
       horizontal
