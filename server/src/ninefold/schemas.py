@@ -2,9 +2,10 @@
 
 import re
 from datetime import UTC, datetime
+from functools import cache
 from typing import Annotated
 from urllib.parse import urlsplit
-from zoneinfo import ZoneInfo, ZoneInfoNotFoundError
+from zoneinfo import available_timezones
 
 from pydantic import (
     AfterValidator,
@@ -25,8 +26,9 @@ REFUSED_LINK_SCHEMES = frozenset(
 )
 
 SURROGATE_PATTERN = re.compile("[\ud800-\udfff]")
-EMAIL_PART = r"[^@\s<>,;\x00-\x1f\x7f\ud800-\udfff]+"
-EMAIL_PATTERN = re.compile(f"{EMAIL_PART}@{EMAIL_PART}")
+EMAIL_LOCAL_PART = r'[^@\s<>,;:"]+'
+EMAIL_DOMAIN_LABEL = r"[^@\s<>,;:\"'().]+"
+EMAIL_PATTERN = re.compile(rf"{EMAIL_LOCAL_PART}@{EMAIL_DOMAIN_LABEL}(\.{EMAIL_DOMAIN_LABEL})*")
 LINK_PATTERN = re.compile(r"(?P<scheme>[A-Za-z][A-Za-z0-9+.-]*):[^\x00-\x1f\x7f]*")
 
 
@@ -49,7 +51,11 @@ def sanitise_text(text: str) -> str:
 def normalise_email(email: str) -> str:
     """Return `email` trimmed and in lower case, or raise ValueError."""
     email = email.strip().lower()
-    if len(email) > MAX_EMAIL_LENGTH or not EMAIL_PATTERN.fullmatch(email):
+    if (
+        len(email) > MAX_EMAIL_LENGTH
+        or not email.isprintable()
+        or not EMAIL_PATTERN.fullmatch(email)
+    ):
         raise ValueError("must be an email address")
     return email
 
@@ -71,11 +77,14 @@ def validate_web_url(url: str) -> str:
     return url
 
 
+@cache
+def _list_time_zone_names() -> set[str]:
+    return available_timezones()
+
+
 def validate_time_zone(name: str) -> str:
-    try:
-        ZoneInfo(name)
-    except (ZoneInfoNotFoundError, ValueError, OSError):
-        raise ValueError("must be an IANA time zone, such as Europe/London") from None
+    if name not in _list_time_zone_names():
+        raise ValueError("must be an IANA time zone, such as Europe/London")
     return name
 
 
