@@ -70,3 +70,11 @@ def test_groups_follow_the_callers_app_order(client, member, add_item, run_searc
     client.put("/settings", json=settings | changes, headers=member.headers)
 
     assert [group["appId"] for group in run_search("budget")["groups"]] == ["sheets", "mail"]
+
+
+def test_app_with_no_item_at_the_offset_has_no_group(add_item, run_search):
+    add_item("Budget")
+    add_item("Budget")
+    add_item("Budget", app_id="chat")
+
+    assert [group["appId"] for group in run_search("budget", offset=1)["groups"]] == ["mail"]

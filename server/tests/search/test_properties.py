@@ -134,6 +134,7 @@ def test_search_agrees_with_the_reference_matcher(
         (app_id, min(len(ids), 100), len(ids) > offset + limit, ids[offset : offset + limit])
         for app_id in ("mail", "chat")
         if (ids := [item_id for *_, item_id in matches if items_by_id[item_id].app_id == app_id])
+        and len(ids) > offset
     ]
 
     response = search_as_caller(parts, filters, limit=limit, offset=offset, sort=sort)

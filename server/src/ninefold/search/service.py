@@ -103,9 +103,10 @@ def _build_response(
 ) -> SearchResponse:
     session, caller = reader.session, reader.caller
     results_by_app = {
-        app_id: query_result.results_by_app[app_id]
+        app_id: result
         for app_id in get_app_order(session, caller)
-        if app_id in query_result.results_by_app
+        if (result := query_result.results_by_app.get(app_id))
+        and result.match_count > request.offset
     }
     item_ids = [
         match.item_id

@@ -13,7 +13,9 @@ MIN_BODY_PREFIX_LENGTH = 3
 _QUOTES = '"\u201c\u201d\u201e\u201f\u00ab\u00bb\uff02'
 _CLAUSE = re.compile(
     rf"(?P<minus>(?<!\S)-(?=[\w{_QUOTES}]))?"
-    rf"(?:[{_QUOTES}](?P<quoted>[^{_QUOTES}]*)(?P<closing_quote>[{_QUOTES}])?|(?P<bare>\S+))"
+    rf"(?:[{_QUOTES}](?P<quoted>[^{_QUOTES}]*)(?P<closing_quote>[{_QUOTES}])?"
+    # A quote that follows a letter or a digit, as in 27", does not open a phrase.
+    rf"|(?P<bare>(?:[^\s{_QUOTES}]|(?<=\w)[{_QUOTES}])+))"
 )
 
 
