@@ -11,6 +11,7 @@ from ninefold.accounts.models import Membership, Role, User
 from ninefold.groups.service import replace_directory_groups
 from ninefold.members.csv_reader import MemberFile, MemberRow
 from ninefold.members.service import add_member, list_members, rename_member
+from ninefold.sources.lock import lock_content
 
 
 @dataclass
@@ -38,6 +39,7 @@ def list_row_errors(session: Session, organisation_id: UUID, member_file: Member
 
 
 def import_rows(session: Session, organisation_id: UUID, rows: Iterable[MemberRow]) -> ImportResult:
+    lock_content(session, organisation_id)
     memberships = {member.user.email: member for member in list_members(session, organisation_id)}
     result = ImportResult()
     groups_by_email = {}
