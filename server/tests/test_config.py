@@ -29,6 +29,7 @@ def test_required_variable_has_no_default(monkeypatch, name):
     [
         ("NINEFOLD_SECRET_KEY", "k" * 31),
         ("DATABASE_URL", "sqlite:///ninefold"),
+        ("REDIS_URL", "localhost:6379"),
         ("NINEFOLD_PUBLIC_URL", "search.example.com"),
         ("NINEFOLD_SSO_REDIRECT_URIS", "ninefold://auth/sso"),
     ],

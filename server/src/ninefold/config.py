@@ -41,6 +41,14 @@ class MediaConfig(DatabaseConfig):
     redis_url: str = Field("redis://localhost:6379/0", validation_alias="REDIS_URL", repr=False)
     redis_key_prefix: str = Field("ninefold:", validation_alias="NINEFOLD_REDIS_KEY_PREFIX")
 
+    @field_validator("redis_url")
+    @classmethod
+    def validate_redis_url(cls, redis_url: str) -> str:
+        # Celery would treat a URL without a scheme as an AMQP broker, and retry it forever.
+        if urlsplit(redis_url).scheme not in ("redis", "rediss", "redis+socket"):
+            raise ValueError("must have the form redis://HOST:PORT/DATABASE")
+        return redis_url
+
 
 class Config(MediaConfig):
     """The settings of the API."""

@@ -28,3 +28,9 @@ def test_unreadable_body_is_invalid_input(client, body):
     headers = {"Content-Type": "application/json"}
 
     assert list_error_paths(client.post("/auth/login", content=body, headers=headers)) == ["body"]
+
+
+def test_json_without_its_content_type_is_refused_with_the_cause(client):
+    response = client.post("/auth/logout", content='{"refreshToken": "token"}')
+
+    assert "Content-Type" in response.json()["message"]

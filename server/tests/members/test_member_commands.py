@@ -78,6 +78,12 @@ def test_set_password_replaces_the_password(run_member_command, client, member):
     assert log_in(client, member.email, NEW_PASSWORD).status_code == 200
 
 
+def test_byte_order_mark_is_not_part_of_the_password(run_member_command, client, member):
+    run_member_command("set-password", member.email, stdin=f"\ufeff{NEW_PASSWORD}")
+
+    assert log_in(client, member.email, NEW_PASSWORD).status_code == 200
+
+
 def test_set_password_revokes_tokens(run_member_command, client, member):
     run_member_command("set-password", member.email, "--password-stdin", stdin=NEW_PASSWORD)
 

@@ -47,6 +47,10 @@ async def handle_ninefold_error(_request: Request, error: NinefoldError) -> JSON
 
 
 async def handle_validation_error(_request: Request, error: RequestValidationError) -> JSONResponse:
+    # FastAPI leaves the body as bytes unless its Content-Type is JSON.
+    if isinstance(error.body, bytes):
+        message = "The Content-Type header must be application/json."
+        return build_error_response(InvalidInputError(message, path="body"))
     field_errors = [build_field_error(detail) for detail in error.errors()[:MAX_FIELD_ERRORS]]
     response = ValidationErrorResponse(
         code=InvalidInputError.default_code,
