@@ -83,6 +83,15 @@ def test_deleted_item_is_not_found(session, source, add_item, search_titles):
     assert search_titles("budget") == []
 
 
+def test_deletion_updates_the_last_write_time(session, source, add_item):
+    add_item(external_id="same")
+    previous_write_time = source.last_write_at
+
+    delete_items(session, source, ["same"])
+
+    assert source.last_write_at > previous_write_time
+
+
 def test_replaced_acl_applies_to_search(session, source, add_item, run_search):
     add_item("Budget", external_id="same")
 

@@ -4,6 +4,7 @@ from typing import Annotated, Self
 from uuid import UUID
 
 from pydantic import (
+    BeforeValidator,
     ConfigDict,
     Field,
     StrictBool,
@@ -39,11 +40,18 @@ PersonName = Annotated[
     StringConstraints(strip_whitespace=True, min_length=1, max_length=MAX_PERSON_NAME_LENGTH),
     Sanitised,
 ]
+# Some JSON encoders, such as Go's, write an empty list as null.
+_NullAsEmpty = BeforeValidator(lambda value: [] if value is None else value)
+_AclEmails = Annotated[list[Email], Field(max_length=MAX_ACL_ENTRY_COUNT), _NullAsEmpty]
+_AclGroups = Annotated[list[GroupName], Field(max_length=MAX_ACL_ENTRY_COUNT), _NullAsEmpty]
 
 
 class Person(ApiModel):
     name: PersonName
     email: Email | None = None
+
+
+_Participants = Annotated[list[Person], Field(max_length=MAX_PARTICIPANT_COUNT), _NullAsEmpty]
 
 
 class Acl(ApiModel):
@@ -52,9 +60,9 @@ class Acl(ApiModel):
     # A misspelt field would silently hide the item from the people it names.
     model_config = ConfigDict(extra="forbid")
 
-    emails: list[Email] = Field([], max_length=MAX_ACL_ENTRY_COUNT)
-    source_groups: list[GroupName] = Field([], max_length=MAX_ACL_ENTRY_COUNT)
-    directory_groups: list[GroupName] = Field([], max_length=MAX_ACL_ENTRY_COUNT)
+    emails: _AclEmails = Field([])
+    source_groups: _AclGroups = Field([])
+    directory_groups: _AclGroups = Field([])
     organisation: StrictBool = False
 
     @model_validator(mode="after")
@@ -74,7 +82,7 @@ class IngestItem(ApiModel):
     title: Title
     body: Text | None = None
     owner: Person
-    participants: list[Person] = Field([], max_length=MAX_PARTICIPANT_COUNT)
+    participants: _Participants = Field([])
     modified_at: UtcDatetime
     web_url: WebUrl | None = None
     deep_link: DeepLink | None = None

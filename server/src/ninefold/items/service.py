@@ -126,7 +126,10 @@ def delete_items(session: Session, source: Source, external_ids: Sequence[str]) 
         .where(Item.id.in_(derive_item_id(source, external_id) for external_id in external_ids))
         .returning(Item.id)
     )
-    return list(session.scalars(statement))
+    deleted_ids = list(session.scalars(statement))
+    if deleted_ids:
+        source.last_write_at = datetime.now(UTC)
+    return deleted_ids
 
 
 def replace_acl(session: Session, source: Source, external_ids: Sequence[str], acl: Acl) -> None:

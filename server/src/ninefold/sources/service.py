@@ -1,10 +1,9 @@
-import secrets
-from hashlib import sha256
 from uuid import UUID
 
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
+from ninefold.auth.opaque_tokens import generate_token, hash_token
 from ninefold.errors import ConflictError, InvalidInputError, NotFoundError
 from ninefold.sources.lock import lock_content
 from ninefold.sources.models import Source
@@ -14,23 +13,25 @@ SOURCE_KEY_PREFIX = "nfs_"
 
 
 def create_source(session: Session, organisation_id: UUID, name: str) -> tuple[Source, str]:
-    """Return the new source and its key. Only the key's hash is stored."""
-    if not name.strip() or len(name) > MAX_SOURCE_NAME_LENGTH or not name.isprintable():
-        raise InvalidInputError(
-            f"A source name must have 1 to {MAX_SOURCE_NAME_LENGTH} printable characters.",
-            path="name",
-        )
+    """Return the new source and its key."""
     lock_content(session, organisation_id)
     if find_source(session, organisation_id, name) is not None:
         raise ConflictError(f"A source named {name!r} already exists.")
-    key = SOURCE_KEY_PREFIX + secrets.token_urlsafe(32)
-    source = Source(organisation_id=organisation_id, name=name, key_hash=_hash_key(key))
+    source = Source(organisation_id=organisation_id, name=name)
     session.add(source)
+    return source, issue_key(session, source)
+
+
+def issue_key(session: Session, source: Source) -> str:
+    """Return a new key for `source`, which invalidates the previous one. Its hash is stored."""
+    key = SOURCE_KEY_PREFIX + generate_token()
+    source.key_hash = hash_token(key).hex()
     session.flush()
-    return source, key
+    return key
 
 
 def find_source(session: Session, organisation_id: UUID, name: str) -> Source | None:
+    _validate_name(name)
     return session.scalar(select(Source).filter_by(organisation_id=organisation_id, name=name))
 
 
@@ -42,7 +43,7 @@ def get_source(session: Session, organisation_id: UUID, name: str) -> Source:
 
 
 def find_source_by_key(session: Session, key: str) -> Source | None:
-    return session.scalar(select(Source).filter_by(key_hash=_hash_key(key)))
+    return session.scalar(select(Source).filter_by(key_hash=hash_token(key).hex()))
 
 
 def revoke_source(session: Session, source: Source) -> None:
@@ -58,5 +59,9 @@ def delete_source(session: Session, source: Source) -> None:
     session.flush()
 
 
-def _hash_key(key: str) -> str:
-    return sha256(key.encode()).hexdigest()
+def _validate_name(name: str) -> None:
+    if not name.strip() or len(name) > MAX_SOURCE_NAME_LENGTH or not name.isprintable():
+        raise InvalidInputError(
+            f"A source name must have 1 to {MAX_SOURCE_NAME_LENGTH} printable characters.",
+            path="name",
+        )
