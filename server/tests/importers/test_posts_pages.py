@@ -79,3 +79,13 @@ def test_page_is_deleted_when_it_becomes_a_draft(import_file):
     import_file("posts", "pay.md", "Pay review")
 
     assert import_file("posts", "pay.md", "---\ndraft: true\n---\nPay review") == []
+
+
+def test_sitemap_does_not_prevent_the_deletion_of_a_page(import_file, input_directory):
+    import_file("posts", "sitemap.xml", '<?xml version="1.0"?><urlset></urlset>')
+    import_file("posts", "old.md", "Old policy")
+    (input_directory / "old.md").unlink()
+
+    items = import_file("posts", "new.md", "New policy")
+
+    assert [item.title for item in items] == ["new"]

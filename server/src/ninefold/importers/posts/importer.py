@@ -1,5 +1,6 @@
 """Imports WordPress exports, RSS and Atom feeds, Markdown and HTML as intranet posts."""
 
+import re
 from collections.abc import Iterator
 from functools import partial
 from typing import BinaryIO
@@ -18,6 +19,11 @@ from ninefold.importers.tree import TreeFile, walk_tree
 
 _XML_SUFFIXES = frozenset({".xml", ".wxr", ".rss", ".rdf", ".atom"})
 _DRAFT_DIRECTORY_NAMES = frozenset({"_drafts", "drafts"})
+_START_TAG = re.compile(rb"<(\w+)")
+# Site generators write these beside the pages. As failed records, they would prevent deletions.
+_SITE_METADATA_ROOTS = frozenset(
+    {b"urlset", b"sitemapindex", b"browserconfig", b"OpenSearchDescription"}
+)
 
 
 def list_post_inputs(options: ReadOptions) -> Iterator[ImportInput | SkippedRecord]:
@@ -39,7 +45,10 @@ def _choose_reader(file: TreeFile, options: ReadOptions) -> ImportInput | Skippe
 
 def _read_xml(file_name: str, base_url: str | None, stream: BinaryIO) -> Iterator[Record]:
     content = stream.read().lstrip()
-    if is_wordpress_export(content):
+    root_match = _START_TAG.search(content)
+    if root_match and root_match[1] in _SITE_METADATA_ROOTS:
+        yield ExcludedRecord(file_name, "a sitemap or other site metadata")
+    elif is_wordpress_export(content):
         yield from read_wordpress_export(file_name, content)
     elif content:
         yield from read_feed(file_name, base_url, content)
