@@ -1,4 +1,4 @@
-"""Stops database work for a client that has gone, as the app does when the user keeps typing."""
+"""Cancels the statements of a disconnected client. The app aborts each superseded search."""
 
 import asyncio
 from collections.abc import AsyncIterator

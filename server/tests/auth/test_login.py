@@ -64,5 +64,5 @@ def test_login_names_a_malformed_email(client):
     assert list_error_paths(log_in(client, "mia\x00@example.com", "any")) == ["email"]
 
 
-def test_refresh_token_is_not_stored_in_the_clear(session, member):
+def test_refresh_token_is_not_stored_in_plaintext(session, member):
     assert member.refresh_token.encode() not in session.scalar(select(RefreshToken.token_hash))

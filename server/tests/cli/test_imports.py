@@ -56,6 +56,17 @@ def test_acl_group_grants_access_to_its_members(
     assert search_titles("budget", colleague) == []
 
 
+def test_only_an_acl_group_without_members_is_reported(run_importer, session, organisation, member):
+    replace_directory_groups(session, organisation.id, {member.email: ["finance"]})
+    session.commit()
+
+    result = run_importer("mail", acl=["--acl-group", "Finance", "--acl-group", "finanse"])
+
+    assert result.stdout.splitlines()[:-1] == [
+        "The directory group 'finanse' has no members: see `ninefold member list`."
+    ]
+
+
 def test_summary_holds_no_control_characters(write_input, run_importer):
     write_input("\x1b[2J.bin", "data")
 

@@ -33,11 +33,18 @@ def test_stored_feedback_has_the_status_sent(send_feedback):
     assert send_feedback().json()["status"] == "sent"
 
 
-def test_repeated_sends_all_succeed_and_store_one_row(session, send_feedback):
+def test_concurrent_sends_of_one_id_all_succeed(send_feedback):
     with ThreadPoolExecutor() as executor:
         responses = executor.map(lambda _: send_feedback(), range(4))
 
     assert {response.status_code for response in responses} == {201}
+
+
+def test_repeated_send_stores_one_row(session, send_feedback):
+    send_feedback()
+
+    send_feedback()
+
     assert count_rows(session, Feedback) == 1
 
 
@@ -123,7 +130,7 @@ def test_exported_file_starts_with_a_byte_order_mark(run_cli, organisation, tmp_
     assert (tmp_path / "feedback.csv").read_bytes().startswith(b"\xef\xbb\xbf")
 
 
-def test_feedback_outlives_its_sender(run_cli, send_feedback, member):
+def test_feedback_is_kept_after_its_sender_is_removed(run_cli, send_feedback, member):
     send_feedback()
 
     run_cli("member", "remove", "--email", member.email)

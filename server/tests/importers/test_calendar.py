@@ -98,7 +98,7 @@ def test_edited_occurrence_finds_its_series(import_events, search_titles):
     assert search_titles("retrospective") == ["Standup"]
 
 
-def test_events_without_a_uid_stay_apart(import_events):
+def test_events_without_a_uid_are_separate_items(import_events):
     items = import_events(build_event("SUMMARY:A", uid=""), build_event("SUMMARY:B", uid=""))
 
     assert [item.title for item in items] == ["A", "B"]

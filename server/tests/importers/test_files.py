@@ -40,21 +40,31 @@ def test_files_of_one_name_under_two_paths_are_both_kept(write_input, run_import
     assert load_titles() == ["plan.zip", "plan.zip"]
 
 
-def test_corrupt_file_is_reported_and_found_by_name(write_input, run_importer, search_titles):
+def test_corrupt_file_is_reported(write_input, run_importer):
     write_input("budget.pdf", "not a PDF")
 
-    result = run_importer("files")
+    assert "budget.pdf: the file is corrupt" in run_importer("files").stdout
 
-    assert "budget.pdf: the file is corrupt" in result.stdout
+
+def test_corrupt_file_is_found_by_name(write_input, run_importer, search_titles):
+    write_input("budget.pdf", "not a PDF")
+
+    run_importer("files")
+
     assert search_titles("budget") == ["budget.pdf"]
 
 
-def test_oversized_file_is_reported_and_found_by_name(write_input, run_importer, search_titles):
+def test_oversized_file_is_reported(write_input, run_importer):
     os.truncate(write_input("budget.txt", ""), MAX_FILE_BYTES + 1)
 
-    result = run_importer("files")
+    assert "found by its name only" in run_importer("files").stdout
 
-    assert "found by its name only" in result.stdout
+
+def test_oversized_file_is_found_by_name(write_input, run_importer, search_titles):
+    os.truncate(write_input("budget.txt", ""), MAX_FILE_BYTES + 1)
+
+    run_importer("files")
+
     assert search_titles("budget") == ["budget.txt"]
 
 

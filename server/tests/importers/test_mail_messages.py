@@ -61,7 +61,7 @@ def test_missing_subject_gets_a_placeholder(import_message):
     assert item.title == "(no subject)"
 
 
-def test_long_subject_is_cut(import_message):
+def test_long_subject_is_truncated(import_message):
     [item] = import_message(build_message("budget " * 500))
 
     assert len(item.title) == MAX_TITLE_LENGTH

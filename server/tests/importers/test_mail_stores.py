@@ -44,7 +44,7 @@ def test_malformed_message_is_named_and_the_rest_are_imported(write_input, run_i
     ]
 
 
-def test_maildir_is_read_with_its_subfolders(write_input, run_importer, load_titles):
+def test_maildir_is_read_with_its_subdirectories(write_input, run_importer, load_titles):
     write_input("new/1.host", build_message("Unread"))
     write_input("cur/2.host:2,S", build_message("Read"))
     write_input(".Sent/cur/3.host:2,S", build_message("Sent"))

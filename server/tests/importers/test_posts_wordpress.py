@@ -61,7 +61,7 @@ def test_only_approved_comments_are_counted(import_posts):
     assert import_posts(build_post(comments="".join(comments)))[0].comment_count == 1
 
 
-def test_posts_that_share_a_guid_stay_apart(import_posts):
+def test_posts_that_share_a_guid_are_separate_items(import_posts):
     items = import_posts(build_post("A", 1, guid="copied"), build_post("B", 2, guid="copied"))
 
     assert [item.title for item in items] == ["A", "B"]
@@ -101,7 +101,7 @@ def test_export_saved_as_utf16_still_hides_drafts(import_file):
     assert [item.title for item in items] == ["Published"]
 
 
-def test_post_cut_off_before_its_password_is_not_indexed(import_file):
+def test_post_truncated_before_its_password_is_not_indexed(import_file):
     export = build_export(build_post("Published", 1), build_post("Pay", 2, post_password="secret"))
 
     items = import_file("posts", "export.xml", export.partition("<wp:post_password>secret")[0])

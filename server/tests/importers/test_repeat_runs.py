@@ -131,10 +131,15 @@ def test_run_deletes_nothing_of_another_source(import_mbox, load_titles):
 def test_empty_input_deletes_nothing(import_mbox, load_titles):
     import_mbox(FIRST)
 
-    output = import_mbox()
+    import_mbox()
 
     assert load_titles() == ["First"]
-    assert "Missing items not deleted: 1." in output
+
+
+def test_summary_counts_the_missing_items_that_were_not_deleted(import_mbox):
+    import_mbox(FIRST)
+
+    assert "Missing items not deleted: 1." in import_mbox()
 
 
 def test_record_of_unknown_id_prevents_deletion(import_mbox, load_titles):

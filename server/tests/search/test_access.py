@@ -16,7 +16,7 @@ def test_acl_email_grants_access_in_any_letter_case(add_item, member, search_tit
     assert search_titles("budget") == ["Budget"]
 
 
-def test_item_for_another_member_leaves_no_trace(add_item, colleague, run_search):
+def test_item_for_another_member_gives_an_empty_response(add_item, colleague, run_search):
     add_item("Budget", acl={"emails": [colleague.email]})
 
     assert run_search("budget") == {"groups": [], "contacts": [], "correctedQuery": None}

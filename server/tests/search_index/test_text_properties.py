@@ -68,7 +68,7 @@ def test_highlights_are_ordered_disjoint_and_inside_the_text(query, other_text):
 def test_snippet_highlights_the_match_wherever_it_is(before, after, repeat_count):
     body = f"{before * repeat_count} Budget {after * repeat_count}"
 
-    snippet = build_highlighter("budget").cut_snippet(body)
+    snippet = build_highlighter("budget").build_snippet(body)
 
     assert [snippet.text[start:end] for start, end in snippet.spans] == ["Budget"]
 
@@ -76,6 +76,6 @@ def test_snippet_highlights_the_match_wherever_it_is(before, after, repeat_count
 @SEEDED
 @given(TEXT, TEXT, st.integers(0, 100))
 def test_snippet_length_is_bounded(query, text, repeat_count):
-    snippet = build_highlighter(query).cut_snippet((text + query) * repeat_count)
+    snippet = build_highlighter(query).build_snippet((text + query) * repeat_count)
 
     assert len(snippet.text) <= SNIPPET_LENGTH + 1

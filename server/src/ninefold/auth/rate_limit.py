@@ -17,7 +17,7 @@ MAX_FAILURES_PER_ADDRESS = 100
 
 
 def enforce_rate_limit(session: Session, email: str, client_address: str) -> None:
-    # Concurrent guesses for one email run in turn, so that each counts those before it.
+    # Concurrent attempts for one email are serialised, so that each counts the earlier failures.
     lock_email(session, email)
     same_email = SignInFailure.email == email
     same_address = SignInFailure.client_address == client_address

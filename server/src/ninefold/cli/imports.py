@@ -2,16 +2,16 @@ from pathlib import Path
 from typing import Annotated, Literal
 
 import typer
-from rich.console import Console
-from rich.progress import Progress
 from sqlalchemy.orm import Session
 
 from ninefold.accounts.service import resolve_organisation
 from ninefold.catalogue.apps import AppId
 from ninefold.cli.context import OrganisationOption, open_engine
+from ninefold.cli.output import create_progress
 from ninefold.config import MediaConfig, load_config
 from ninefold.errors import InvalidInputError
-from ninefold.importers.causes import describe_error
+from ninefold.groups.service import list_empty_directory_groups
+from ninefold.importers.errors import describe_error
 from ninefold.importers.records import ReadOptions
 from ninefold.importers.runner import ImporterName, ImportRequest, run_import
 from ninefold.importers.settings import has_single_reader
@@ -65,7 +65,7 @@ def import_content(
         Literal["meetings", "training"] | None,
         typer.Option("--app", help="The app that gets a calendar's events. Default: meetings."),
     ] = None,
-    organisation_domain: OrganisationOption = None,
+    domain: OrganisationOption = None,
 ) -> None:
     """Import mail, calendars, chat, posts or files. Run it again to update and delete."""
     acl = _build_acl(acl_emails or [], acl_groups or [], is_organisation_wide)
@@ -78,13 +78,20 @@ def import_content(
         calendar_app_id=AppId(calendar_app or AppId.MEETINGS),
         has_single_reader=has_single_reader(acl),
     )
-    with open_engine() as engine, _create_progress() as progress:
+    with open_engine() as engine, create_progress() as progress:
         with Session(engine) as session:
-            organisation_id = resolve_organisation(session, organisation_domain).id
+            organisation_id = resolve_organisation(session, domain).id
+            empty_group_names = list_empty_directory_groups(
+                session, organisation_id, acl.directory_groups
+            )
         request = ImportRequest(
             organisation_id, source_name, importer_name, options, acl, is_replacing_acl, owner_email
         )
         summary = run_import(engine, storage, request, progress)
+    for group_name in empty_group_names:
+        typer.echo(
+            f"The directory group {group_name!r} has no members: see `ninefold member list`."
+        )
     _print_summary(summary)
     if summary.failed_records and not summary.item_counts.total():
         first_failure = _format_notice(summary.failed_records[0])
@@ -100,11 +107,6 @@ def _build_acl(emails: list[str], group_names: list[str], is_organisation_wide: 
         return Acl(emails=emails, directory_groups=group_names, organisation=is_organisation_wide)
     except ValueError as error:
         raise InvalidInputError(f"Invalid ACL options: {describe_error(error)}") from error
-
-
-def _create_progress() -> Progress:
-    console = Console(stderr=True)
-    return Progress(console=console, transient=True, disable=not console.is_terminal)
 
 
 def _print_summary(summary: ImportSummary) -> None:

@@ -1,18 +1,17 @@
 import csv
 import os
-from collections.abc import Iterable, Sequence
+from collections.abc import Iterator, Sequence
 from pathlib import Path
 from typing import Annotated, TypeVar
 
 import typer
-from rich.console import Console
-from rich.progress import track
 from sqlalchemy.orm import Session
 
 from ninefold.accounts.models import User
 from ninefold.accounts.passwords import generate_password, hash_password
 from ninefold.cli.context import OrganisationOption, open_organisation
 from ninefold.cli.csv_output import create_private_file, escape_cell
+from ninefold.cli.output import create_progress
 from ninefold.errors import InvalidInputError
 from ninefold.media.text import decode_text
 from ninefold.members.bulk_import import import_rows, list_row_errors
@@ -72,8 +71,6 @@ def assign_passwords(session: Session, users: Sequence[User], output_path: Path)
     typer.echo(f"Wrote {len(users)} first passwords to {output_path}.")
 
 
-def show_progress(values: Sequence[T], description: str) -> Iterable[T]:
-    console = Console(stderr=True)
-    return track(
-        values, description, console=console, transient=True, disable=not console.is_terminal
-    )
+def show_progress(values: Sequence[T], description: str) -> Iterator[T]:
+    with create_progress() as progress:
+        yield from progress.track(values, description=description)

@@ -1,10 +1,9 @@
 from functools import partial
 
 import typer
-from rich.console import Console
-from rich.progress import Progress
 
 from ninefold.cli.context import OrganisationOption, open_organisation
+from ninefold.cli.output import create_progress
 from ninefold.items.reindex import count_items, rebuild_index
 
 
@@ -12,7 +11,7 @@ def reindex_organisation(domain: OrganisationOption = None) -> None:
     """Rebuild the search index from the stored items. Search works meanwhile, and writes wait."""
     with (
         open_organisation(domain) as (session, organisation),
-        Progress(console=Console(stderr=True), transient=True) as progress,
+        create_progress() as progress,
     ):
         item_count = count_items(session, organisation.id)
         task_id = progress.add_task("Indexing", total=item_count)

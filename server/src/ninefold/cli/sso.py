@@ -41,7 +41,7 @@ def configure_sso(
     domain: OrganisationOption = None,
 ) -> None:
     """Set the organisation's OpenID Connect provider, after reading its discovery document."""
-    # Imported here so that other commands do not pay for loading Authlib.
+    # Imported here so that other commands do not load Authlib.
     from ninefold.sso.client import check_discovery
 
     client_secret = read_secret("client secret")

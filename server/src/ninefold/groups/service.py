@@ -5,10 +5,7 @@ from sqlalchemy import ARRAY, Text, any_, delete, func, insert, literal, select
 from sqlalchemy.orm import Session
 
 from ninefold.groups.models import GroupMember
-from ninefold.groups.principals import (
-    derive_directory_group_id,
-    derive_source_group_id,
-)
+from ninefold.groups.principals import derive_directory_group_id, derive_source_group_id
 from ninefold.sources.lock import lock_content
 from ninefold.sources.models import Source
 
@@ -54,6 +51,20 @@ def replace_directory_groups(
         for (email, group_id), name in names_by_key.items()
     )
     session.flush()
+
+
+def list_empty_directory_groups(
+    session: Session, organisation_id: UUID, names: Iterable[str]
+) -> list[str]:
+    """Return those of `names` that have no member."""
+    names_by_id = {derive_directory_group_id(organisation_id, name): name for name in names}
+    statement = (
+        select(GroupMember.group_id)
+        .filter_by(organisation_id=organisation_id)
+        .where(GroupMember.group_id.in_(list(names_by_id)))
+    )
+    existing_ids = set(session.scalars(statement.distinct()))
+    return [name for group_id, name in names_by_id.items() if group_id not in existing_ids]
 
 
 def remove_from_groups(session: Session, organisation_id: UUID, email: str) -> None:

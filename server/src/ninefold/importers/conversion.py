@@ -1,6 +1,6 @@
 """Turns what an importer read into the push API's item schema.
 
-Exports are not written to our limits. A long title is cut, and a malformed address or link is
+Exports are not written to our limits. A long title is truncated, and a malformed address or link is
 dropped, so that the record itself is not lost.
 """
 
@@ -36,7 +36,7 @@ def convert_item(
         external_id=convert_external_id(item.external_id),
         app_id=item.app_id,
         type=item.type,
-        title=_fit_line(item.title, MAX_TITLE_LENGTH),
+        title=_truncate_to_line(item.title, MAX_TITLE_LENGTH),
         body=normalise_line_breaks(item.body),
         owner=_convert_person(item.owner) or default_owner,
         participants=_convert_participants(item.participants),
@@ -72,14 +72,14 @@ def _parse_web_url(value: str) -> str | None:
         return None
 
 
-def _fit_line(text: str, max_length: int) -> str:
+def _truncate_to_line(text: str, max_length: int) -> str:
     return " ".join(sanitise_text(text).split())[:max_length]
 
 
 def _convert_person(person: ImportedPerson | None) -> Person | None:
     if person is None:
         return None
-    name = _fit_line(person.name.strip() or person.email, MAX_PERSON_NAME_LENGTH)
+    name = _truncate_to_line(person.name.strip() or person.email, MAX_PERSON_NAME_LENGTH)
     return Person(name=name, email=parse_email(person.email)) if name else None
 
 

@@ -18,9 +18,9 @@ from sqlalchemy.orm import Session
 
 from ninefold.errors import ConflictError
 from ninefold.importers.calendar.importer import list_calendar_inputs
-from ninefold.importers.causes import describe_error
 from ninefold.importers.chat.importer import list_chat_inputs
 from ninefold.importers.conversion import convert_item
+from ninefold.importers.errors import describe_error
 from ninefold.importers.files import list_file_inputs
 from ninefold.importers.mail.importer import list_mail_inputs
 from ninefold.importers.manifest import Manifest, NewEntry

@@ -9,7 +9,7 @@ from pathlib import Path
 from typing import BinaryIO
 from urllib.parse import quote
 
-from ninefold.importers.causes import describe_error
+from ninefold.importers.errors import describe_error
 from ninefold.importers.records import ExcludedRecord, FailedRecord, InputFile, SkippedRecord
 from ninefold.importers.times import get_file_time
 

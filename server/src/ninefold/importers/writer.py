@@ -90,13 +90,13 @@ class ImportWriter:
         self._batch, self._batch_character_count, self._pending_signatures = [], 0, {}
 
     def delete_missing_items(self) -> None:
-        """Delete what has gone from the path, unless the input cannot be trusted to be whole."""
+        """Delete the items that the path no longer has, unless the input may be incomplete."""
         has_records = self.summary.item_counts.total() or self._excluded_ids
-        is_input_whole = has_records and not self._has_unidentified_failure
+        is_input_complete = has_records and not self._has_unidentified_failure
         stale_ids = sorted(set(self._manifest.list_stale_ids()) - self._failed_ids)
         for start in range(0, len(stale_ids), _MAX_BATCH_ITEM_COUNT):
             external_ids = stale_ids[start : start + _MAX_BATCH_ITEM_COUNT]
-            if is_input_whole:
+            if is_input_complete:
                 self._delete_items(self._manifest.remove_stale_entries(external_ids))
                 self._session.commit()
             else:

@@ -21,7 +21,7 @@ def build_search_item(
     item: ReadableItem, members: Mapping[str, Contact], highlighter: Highlighter
 ) -> SearchItem:
     owner, *participants = item.contacts
-    snippet = highlighter.cut_snippet(join_item_text(item.body, item.file_text))
+    snippet = highlighter.build_snippet(join_item_text(item.body, item.file_text))
     return SearchItem(
         id=item.id,
         org_id=item.organisation_id,

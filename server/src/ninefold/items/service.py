@@ -1,4 +1,4 @@
-"""The one write path for items. Each function keeps the search index in step."""
+"""The one write path for items. Each function updates the search index too."""
 
 from collections.abc import Sequence
 from dataclasses import dataclass

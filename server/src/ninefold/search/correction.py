@@ -20,8 +20,8 @@ CORRECTABLE_LENGTHS = range(4, 31)
 MAX_MISSPELT_TERM_COUNT = 3
 MAX_SUGGESTION_COUNT = 3
 FREQUENCY_COUNT_LIMIT = 10
-# A word has about one way a letter to lose or swap a letter, but an alphabet's worth of ways to
-# gain or change one. So a given omission or transposition is the likelier slip by this factor.
+# Each position in a word allows one omission and one transposition, but one extra or wrong letter
+# for each letter of the alphabet. A given typo of the first two kinds is this much more probable.
 LIKELY_EDIT_WEIGHT = 25
 ALPHABET_BLOCK_SIZE = 128
 
@@ -29,7 +29,7 @@ ALPHABET_BLOCK_SIZE = 128
 def suggest_queries(
     reader: IndexReader, query: str, clauses: Sequence[ExpandedClause]
 ) -> list[str]:
-    """Return `query` with each term that matches nothing replaced, likeliest first."""
+    """Return `query` with each term that matches nothing replaced, most probable first."""
     correctable = [expanded for expanded in clauses if _is_correctable(expanded.clause)]
     counts = _count_readable_matches(reader, correctable, count_limit=1)
     misspelt = [

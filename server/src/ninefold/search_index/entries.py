@@ -12,7 +12,7 @@ from ninefold.search_index.tokeniser import tokenise_text
 
 # A tsvector holds less than 1 MiB of lexemes.
 MAX_VECTOR_BYTES = 1_000_000
-# No term contains the bar, so a phrase never spans two fields.
+# No term contains "|", so a phrase never spans two fields.
 FIELD_SEPARATOR = " | "
 
 

@@ -1,4 +1,4 @@
-"""Finds where a query matches in a text, and cuts the snippet around the best match."""
+"""Finds where a query matches in a text, and builds the snippet around the best match."""
 
 import re
 from collections.abc import Sequence
@@ -11,7 +11,7 @@ from ninefold.search_index.tokeniser import Span, map_spans_to_source, normalise
 SNIPPET_LENGTH = 160
 # The most text ahead of the best match, which has to be visible in a phone's two lines.
 SNIPPET_LEAD_LENGTH = 30
-# A long text is searched a passage at a time. The overlap holds any match that a cut would split.
+# A long text is searched a passage at a time. The overlap holds any match across a boundary.
 PASSAGE_LENGTH = 1_000
 PASSAGE_OVERLAP = 250
 ELLIPSIS = "\u2026"
@@ -40,11 +40,11 @@ class Highlighter:
     def find_body_spans(self, body: str) -> list[Span]:
         return _find_spans(body, self._body_patterns)
 
-    def cut_snippet(self, body: str) -> Snippet:
+    def build_snippet(self, body: str) -> Snippet:
         body = body.strip()
         match_start = self._locate_best_match(body)
-        lead = _cut_lead(body, match_start)
-        text = lead + _cut_remainder(body, match_start, SNIPPET_LENGTH - len(lead))
+        lead = _build_leading_text(body, match_start)
+        text = lead + _build_remaining_text(body, match_start, SNIPPET_LENGTH - len(lead))
         return Snippet(text, self.find_body_spans(text))
 
     def _locate_best_match(self, body: str) -> int:
@@ -55,7 +55,7 @@ class Highlighter:
                 break
             end = offset + PASSAGE_LENGTH + PASSAGE_OVERLAP
             passage = body[offset:end]
-            # A cut edge is padded with a bar, so that part of a word cannot match as a word.
+            # A passage boundary is padded with "|", so that a partial word cannot match as a word.
             left_edge, right_edge = "|" if offset else " ", "|" if end < len(body) else " "
             normalised = left_edge + normalise_text(passage) + right_edge
             clause_count, start = _find_densest_range(normalised, self._body_patterns)
@@ -97,16 +97,16 @@ def _find_densest_range(normalised: str, patterns: Sequence[re.Pattern[str]]) ->
     if len(first_matches) <= 1:
         return (1, first_matches[0].start()) if first_matches else (0, 0)
 
-    hits = sorted(
+    matches = sorted(
         (match.start(), index)
         for index, pattern in enumerate(patterns)
         for match in pattern.finditer(normalised)
     )
     best_count = best_start = 0
     latest_starts: dict[int, int] = {}
-    for hit_start, pattern_index in hits:
-        latest_starts[pattern_index] = hit_start
-        earliest_start = hit_start - SNIPPET_LENGTH // 2
+    for match_start, pattern_index in matches:
+        latest_starts[pattern_index] = match_start
+        earliest_start = match_start - SNIPPET_LENGTH // 2
         starts = [start for start in latest_starts.values() if start >= earliest_start]
         if len(starts) > best_count:
             best_count, best_start = len(starts), min(starts)
@@ -119,7 +119,7 @@ def _collapse_whitespace(text: str) -> str:
     return " ".join(text.split())
 
 
-def _cut_lead(body: str, end: int) -> str:
+def _build_leading_text(body: str, end: int) -> str:
     """Return the last few words ahead of `end`, with an ellipsis if the body starts earlier."""
     start = max(end - SNIPPET_LENGTH, 0)
     lead = _collapse_whitespace(body[start:end])
@@ -131,7 +131,7 @@ def _cut_lead(body: str, end: int) -> str:
     return ELLIPSIS + lead[lead.find(" ") + 1 :]
 
 
-def _cut_remainder(body: str, start: int, length: int) -> str:
+def _build_remaining_text(body: str, start: int, length: int) -> str:
     """Return about `length` characters from `start`, with an ellipsis if the body goes on."""
     end = start + 2 * SNIPPET_LENGTH
     remainder = _collapse_whitespace(body[start:end])

@@ -19,10 +19,7 @@ from ninefold.search_index.criteria import (
     build_text_check,
     build_tier_tests,
 )
-from ninefold.search_index.periods import (
-    build_period_query,
-    get_month_index,
-)
+from ninefold.search_index.periods import build_period_query, get_month_index
 from ninefold.search_index.statistics import AppStatistics
 
 EARLIEST_TIME = datetime.min.replace(tzinfo=UTC)

@@ -9,7 +9,7 @@ from sqlalchemy import text
 from ninefold.groups.principals import CALLER_PRINCIPALS_SQL
 from ninefold.search_index.criteria import Tier
 
-# The GIN index is always the best plan, and planning ten partitions anew costs more than a scan.
+# The GIN index is always the best plan, and replanning ten partitions costs more than a scan.
 BEGIN_READING = text("""
     SELECT
         app_id, newest_time, estimated_item_count,

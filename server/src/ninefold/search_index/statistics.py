@@ -1,4 +1,4 @@
-"""What is known of each app's entries, and the estimates that select how to scan them.
+"""Statistics of each app's entries, and the estimates that select how to scan them.
 
 No estimate affects a result: a wrong one only makes a search slower.
 """
@@ -54,7 +54,7 @@ def clear_statistics(session: Session, organisation_id: UUID) -> None:
 
 
 def estimate_match_share(criteria: Criteria, statistics: Mapping[str, AppStatistics]) -> float:
-    """Guess the share of the organisation's items that match, readable or not, at any date."""
+    """Estimate the share of the organisation's items that match, readable or not, at any date."""
     total_item_count = sum(app.estimated_item_count for app in statistics.values())
     term_share = math.prod(
         min(item_count / max(total_item_count, 1), 1)

@@ -60,7 +60,7 @@ def _normalise_character(character: str) -> str:
 
 
 class _TranslationTable(dict[int, str]):
-    """A `str.translate` table that is filled as characters are met."""
+    """A `str.translate` table that computes each entry on first use."""
 
     def __missing__(self, code_point: int) -> str:
         self[code_point] = replacement = _normalise_character(chr(code_point))

@@ -24,7 +24,7 @@ def configure_provider(
 ) -> SsoProvider:
     current_provider = session.get(SsoProvider, organisation_id)
     if current_provider and current_provider.client_id != client_id:
-        # Some providers give each client its own subjects, so accounts are linked afresh.
+        # Some providers give each client its own subjects, so accounts are linked again.
         session.execute(delete(SsoIdentity).filter_by(organisation_id=organisation_id))
     return session.merge(
         SsoProvider(

@@ -12,8 +12,8 @@ from zoneinfo import ZoneInfo
 from icalendar import Component
 
 from ninefold.importers.calendar.series import convert_series, get_text, is_private
-from ninefold.importers.causes import describe_error
 from ninefold.importers.conversion import normalise_line_breaks
+from ninefold.importers.errors import describe_error
 from ninefold.importers.records import (
     ExcludedRecord,
     FailedRecord,

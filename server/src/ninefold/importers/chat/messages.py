@@ -10,9 +10,9 @@ from xml.sax.saxutils import unescape
 from rich.emoji import Emoji
 
 from ninefold.catalogue.apps import AppId, ItemType
-from ninefold.importers.causes import describe_error
 from ninefold.importers.chat.schemas import Message, Profile, read_json_array
 from ninefold.importers.chat.workspace import Conversation, Workspace
+from ninefold.importers.errors import describe_error
 from ninefold.importers.records import FailedRecord, ImportedItem, ImportedPerson, Record
 
 _NOTICE_SUBTYPE = re.compile(

@@ -7,8 +7,8 @@ from dataclasses import dataclass
 from typing import TypeVar
 
 from ninefold.errors import InvalidInputError
-from ninefold.importers.causes import describe_error
 from ninefold.importers.chat.schemas import ConversationEntry, ExportModel, User, read_json_array
+from ninefold.importers.errors import describe_error
 from ninefold.importers.records import ImportedPerson, InputFile
 
 ModelT = TypeVar("ModelT", bound=ExportModel)

@@ -14,7 +14,7 @@ from itertools import islice
 from typing import cast
 
 from ninefold.catalogue.apps import AppId, ItemType
-from ninefold.importers.causes import describe_error
+from ninefold.importers.errors import describe_error
 from ninefold.importers.mail.headers import (
     UnfoldingPolicy,
     get_file_name,

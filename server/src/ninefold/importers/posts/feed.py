@@ -12,7 +12,7 @@ from xml.sax import SAXException
 import feedparser
 
 from ninefold.catalogue.apps import AppId, ItemType
-from ninefold.importers.causes import describe_error
+from ninefold.importers.errors import describe_error
 from ninefold.importers.records import (
     ExcludedRecord,
     FailedRecord,

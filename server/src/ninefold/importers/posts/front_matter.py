@@ -8,7 +8,7 @@ from typing import Any
 
 import yaml
 
-from ninefold.importers.causes import describe_error
+from ninefold.importers.errors import describe_error
 from ninefold.importers.times import parse_time
 
 _FRONT_MATTER = re.compile(
