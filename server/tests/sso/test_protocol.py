@@ -98,6 +98,16 @@ def test_token_response_without_an_id_token_is_refused(flow, fake_provider):
     assert flow.open_callback(callback_url)["error"] == "provider_error"
 
 
+@pytest.mark.parametrize(
+    ("path", "document"), [("/jwks", {}), ("/.well-known/openid-configuration", [])]
+)
+def test_malformed_provider_document_is_reported_to_the_app(flow, fake_provider, path, document):
+    callback_url = flow.get_callback_url()
+    fake_provider.responses_by_path[path] = document
+
+    assert flow.open_callback(callback_url)["error"] == "provider_error"
+
+
 def test_userinfo_of_another_subject_is_refused(flow, fake_provider):
     userinfo = {"sub": "subject-2", "email": "mia@example.com", "email_verified": True}
     fake_provider.responses_by_path["/userinfo"] = userinfo

@@ -95,6 +95,7 @@ def _translate_provider_errors() -> Iterator[None]:
         raise SsoError(SsoFailure.PROVIDER_UNAVAILABLE, repr(error)) from error
     except (AuthlibBaseError, JoseError) as error:
         raise SsoError(SsoFailure.PROVIDER_ERROR, str(error)) from error
-    except (ValueError, RuntimeError) as error:
+    # Authlib does not validate the structure of the JSON that it reads.
+    except (AttributeError, KeyError, RuntimeError, TypeError, ValueError) as error:
         detail = f"the provider's response is malformed ({type(error).__name__})"
         raise SsoError(SsoFailure.PROVIDER_ERROR, detail) from error
