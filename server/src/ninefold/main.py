@@ -15,12 +15,13 @@ from ninefold.auth.router import router as auth_router
 from ninefold.catalogue.router import router as catalogue_router
 from ninefold.config import Config
 from ninefold.contacts.router import router as contacts_router
-from ninefold.database import RequestSessions, create_database_engine
+from ninefold.database import create_database_engine
 from ninefold.feedback.router import router as feedback_router
 from ninefold.ingest.router import router as ingest_router
 from ninefold.items.router import router as items_router
 from ninefold.media.queue import JobQueue
 from ninefold.media.router import router as media_router
+from ninefold.request_sessions import RequestSessions
 from ninefold.saved_searches.router import router as saved_searches_router
 from ninefold.schemas import describe_errors
 from ninefold.search.router import router as search_router

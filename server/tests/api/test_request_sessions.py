@@ -6,7 +6,7 @@ import pytest
 from sqlalchemy import make_url, text
 
 from ninefold.accounts.models import Organisation
-from ninefold.database import DatabaseSession
+from ninefold.dependencies import DatabaseSession
 from tests.fixtures.api import get_error
 from tests.fixtures.database import create_temporary_database, execute_on_server
 from tests.fixtures.waiting import wait_until

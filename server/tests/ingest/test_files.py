@@ -1,6 +1,8 @@
 import tempfile
 from datetime import timedelta
 
+import pytest
+
 from ninefold.media.limits import MAX_FILE_BYTES
 from tests.fixtures.items import DEFAULT_MODIFIED_AT
 from tests.fixtures.media import build_file_item, build_png
@@ -27,11 +29,12 @@ def test_item_may_be_a_file_part(client, source_headers):
     assert client.put("/ingest/files", files=files, headers=source_headers).status_code == 200
 
 
-def test_title_gives_the_format_of_a_part_without_an_extension(
-    client, source_headers, run_queued_jobs, search_titles
+@pytest.mark.parametrize("part_name", ["blob", "upload.tmp"])
+def test_title_gives_the_format_of_a_part_without_a_known_extension(
+    client, source_headers, run_queued_jobs, search_titles, part_name
 ):
     data = {"item": build_file_item("notes.txt").model_dump_json(by_alias=True)}
-    files = {"file": ("blob", b"forecast")}
+    files = {"file": (part_name, b"forecast")}
     client.put("/ingest/files", data=data, files=files, headers=source_headers)
 
     run_queued_jobs()

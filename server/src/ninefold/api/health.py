@@ -4,7 +4,7 @@ from typing import Literal
 from fastapi import APIRouter
 from sqlalchemy import select
 
-from ninefold.database import DatabaseSession
+from ninefold.dependencies import DatabaseSession
 from ninefold.schemas import ApiModel
 
 SERVER_VERSION = version("ninefold")

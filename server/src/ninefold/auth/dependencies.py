@@ -11,8 +11,7 @@ from ninefold.accounts.models import User
 from ninefold.accounts.schemas import Caller
 from ninefold.auth.access_tokens import decode_family_id
 from ninefold.auth.callers import get_family_owner
-from ninefold.database import DatabaseSession
-from ninefold.dependencies import AppConfig
+from ninefold.dependencies import AppConfig, DatabaseSession
 from ninefold.errors import ForbiddenError, UnauthenticatedError
 
 bearer_scheme = HTTPBearer(scheme_name="AccessToken", auto_error=False)

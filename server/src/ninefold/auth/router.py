@@ -11,8 +11,7 @@ from ninefold.auth.schemas import (
     RefreshTokenRequest,
     TokenPair,
 )
-from ninefold.database import DatabaseSession
-from ninefold.dependencies import AppConfig
+from ninefold.dependencies import AppConfig, DatabaseSession
 from ninefold.schemas import describe_errors
 
 router = APIRouter(tags=["auth"])

@@ -3,7 +3,7 @@ from fastapi import APIRouter
 from ninefold.auth.dependencies import ActiveMember
 from ninefold.catalogue import service
 from ninefold.catalogue.schemas import Platform, SuiteApp
-from ninefold.database import DatabaseSession
+from ninefold.dependencies import DatabaseSession
 
 router = APIRouter(tags=["catalogue"])
 

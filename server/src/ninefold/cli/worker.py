@@ -19,7 +19,7 @@ def run_worker(
     ] = DEFAULT_CONCURRENCY,
 ) -> None:
     """Extract text and thumbnails from uploaded files, and run the periodic clean-up."""
-    # Imported here so that other commands do not pay for loading Celery.
+    # Imported here so that other commands do not load Celery.
     from celery.beat import Scheduler, Service
     from celery.signals import setup_logging
 

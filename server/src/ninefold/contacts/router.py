@@ -6,7 +6,7 @@ from pydantic import StringConstraints
 from ninefold.auth.dependencies import ActiveMember
 from ninefold.contacts.schemas import Contact
 from ninefold.contacts.service import search_directory
-from ninefold.database import DatabaseSession
+from ninefold.dependencies import DatabaseSession
 from ninefold.schemas import MAX_EMAIL_LENGTH, Sanitised
 
 router = APIRouter(tags=["contacts"])

@@ -1,7 +1,7 @@
 from fastapi import APIRouter
 
 from ninefold.auth.dependencies import ActiveMember
-from ninefold.database import DatabaseSession
+from ninefold.dependencies import DatabaseSession
 from ninefold.feedback import service
 from ninefold.feedback.schemas import Feedback, FeedbackCreate
 from ninefold.schemas import describe_errors

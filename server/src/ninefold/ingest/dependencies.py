@@ -11,9 +11,11 @@ from sqlalchemy.orm import Session
 from starlette.exceptions import HTTPException
 
 from ninefold.admission import AdmissionLimit
-from ninefold.database import DatabaseSession, RequestSessions, set_statement_timeout
+from ninefold.database import set_statement_timeout
+from ninefold.dependencies import DatabaseSession
 from ninefold.errors import UnauthenticatedError
 from ninefold.media.storage import StorageError
+from ninefold.request_sessions import RequestSessions
 from ninefold.sources.lock import lock_content
 from ninefold.sources.models import Source
 from ninefold.sources.service import find_source_by_key

@@ -8,7 +8,7 @@ from fastapi import APIRouter, BackgroundTasks, Depends, Form, Query, UploadFile
 from fastapi.exceptions import RequestValidationError
 from pydantic import ValidationError
 
-from ninefold.database import DatabaseSession
+from ninefold.dependencies import DatabaseSession
 from ninefold.errors import ContentTooLargeError
 from ninefold.groups.service import replace_source_group
 from ninefold.ingest.dependencies import (
@@ -27,6 +27,7 @@ from ninefold.ingest.schemas import (
 from ninefold.items.schemas import ExternalId, GroupName, IngestItem
 from ninefold.items.service import WriteResult
 from ninefold.media.dependencies import AppJobQueue, AppStorage
+from ninefold.media.formats import has_known_extension
 from ninefold.media.limits import MAX_FILE_BYTES
 from ninefold.media.service import delete_items_with_media, store_file, store_items
 
@@ -72,7 +73,9 @@ def put_file(
     """Upsert one file. Its title is searchable at once, and its text and thumbnail follow."""
     if (file.size or 0) > MAX_FILE_BYTES:
         raise ContentTooLargeError(f"The file is larger than {MAX_FILE_BYTES // 2**20} MiB.")
-    file_name = file.filename if file.filename and "." in file.filename else item.title
+    file_name = (
+        file.filename if file.filename and has_known_extension(file.filename) else item.title
+    )
     stored_file = store_file(
         session, storage, source, item, file_name, file.file, declared_mime_type=file.content_type
     )

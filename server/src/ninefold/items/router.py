@@ -4,7 +4,7 @@ from fastapi import APIRouter, Path
 from pydantic import StringConstraints
 
 from ninefold.auth.dependencies import ActiveMember
-from ninefold.database import DatabaseSession
+from ninefold.dependencies import DatabaseSession
 from ninefold.items.access import get_readable_item
 from ninefold.items.contacts import find_named_members
 from ninefold.items.presentation import build_preview

@@ -23,6 +23,7 @@ class FileFormat:
     extensions: tuple[str, ...] = ()
 
 
+_UNKNOWN_MIME_TYPE = "application/octet-stream"
 _OOXML = "application/vnd.openxmlformats-officedocument"
 _ODF = "application/vnd.oasis.opendocument"
 _WORD = "application/vnd.ms-word"
@@ -75,9 +76,13 @@ def get_file_format(file_name: str, declared_mime_type: str | None = None) -> Fi
     return (
         _FORMATS_BY_EXTENSION.get(extension)
         or _FORMATS_BY_MIME_TYPE.get((declared_mime_type or "").partition(";")[0].strip().lower())
-        or FileFormat(mimetypes.types_map.get(extension, "application/octet-stream"))
+        or FileFormat(mimetypes.types_map.get(extension, _UNKNOWN_MIME_TYPE))
     )
 
 
 def get_file_kind(file_name: str) -> FileKind:
     return get_file_format(file_name).kind
+
+
+def has_known_extension(file_name: str) -> bool:
+    return get_file_format(file_name).mime_type != _UNKNOWN_MIME_TYPE

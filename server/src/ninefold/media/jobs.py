@@ -102,7 +102,7 @@ def _extract_upload(extractor: str, path: Path) -> Extraction:
         return Extraction(failure_reason=FailureReason.MISSING)
     extraction = extract_in_subprocess(extractor, path)
     if extraction.failure_reason == FailureReason.CRASH:
-        # The cause may have been a signal from outside. A second crash is the file's.
+        # An external signal may have ended the process, so retry once.
         return extract_in_subprocess(extractor, path)
     return extraction
 

@@ -5,7 +5,7 @@ from uuid import UUID
 from fastapi import APIRouter, Path, Response
 
 from ninefold.auth.dependencies import ActiveMember
-from ninefold.database import DatabaseSession
+from ninefold.dependencies import DatabaseSession
 from ninefold.errors import NotFoundError
 from ninefold.items.access import get_readable_item
 from ninefold.media.dependencies import AppStorage

@@ -1,4 +1,4 @@
-"""Writes and deletions of items that keep their extraction jobs and media in step."""
+"""Writes and deletions of items together with their extraction jobs and media."""
 
 import hashlib
 import os
@@ -129,7 +129,7 @@ def _read_metadata(content: BinaryIO, mime_type: str) -> FileMetadata:
 
 
 def _needs_new_upload(storage: MediaStorage, job: ExtractionJob) -> bool:
-    """Return whether `job` has a fault that may be the machine's and not the file's."""
+    """Return whether `job` has a fault that may be transient."""
     if job.status == JobStatus.PENDING:
         return not storage.get_path(MediaKind.UPLOAD, job.key).exists()
     return job.failure_reason in (FailureReason.CRASH, FailureReason.MISSING)

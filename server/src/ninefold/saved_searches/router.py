@@ -3,7 +3,7 @@ from typing import Annotated
 from fastapi import APIRouter, Path, Query
 
 from ninefold.auth.dependencies import ActiveMember
-from ninefold.database import DatabaseSession
+from ninefold.dependencies import DatabaseSession
 from ninefold.saved_searches import service
 from ninefold.saved_searches.schemas import (
     NewMatchCount,

@@ -3,7 +3,7 @@ from typing import Annotated
 from fastapi import APIRouter, Query
 
 from ninefold.auth.dependencies import ActiveMember
-from ninefold.database import DatabaseSession
+from ninefold.dependencies import DatabaseSession
 from ninefold.search import service
 from ninefold.search.schemas import SearchRequest, SearchResponse
 

@@ -1,7 +1,7 @@
 from fastapi import APIRouter
 
 from ninefold.auth.dependencies import ActiveMember
-from ninefold.database import DatabaseSession
+from ninefold.dependencies import DatabaseSession
 from ninefold.search_settings import service
 from ninefold.search_settings.schemas import SearchSettings, SearchSettingsUpdate
 

@@ -14,8 +14,7 @@ from pydantic import ValidationError
 
 from ninefold.auth.schemas import LoginResponse
 from ninefold.config import Config
-from ninefold.database import DatabaseSession
-from ninefold.dependencies import AppConfig, AppSessions
+from ninefold.dependencies import AppConfig, AppSessions, DatabaseSession
 from ninefold.errors import InvalidInputError, format_validation_errors
 from ninefold.schemas import describe_errors
 from ninefold.sso import client, service

@@ -25,7 +25,7 @@ def test_windows_line_endings_become_newlines(extract_text):
     assert extract_text(txt, b"one\r\ntwo\r\n") == "one\ntwo"
 
 
-def test_text_is_cut_at_the_character_limit(extract_text):
+def test_text_is_truncated_at_the_character_limit(extract_text):
     assert len(extract_text(txt, b"budget " * 200_000)) == MAX_TEXT_LENGTH
 
 

@@ -1,6 +1,6 @@
 """The extraction subprocess: `python -m ninefold.media.extraction EXTRACTOR PATH MEMORY_BYTES`.
 
-Prints the `Extraction` as JSON. Every import here is paid once a file, so keep them few.
+Prints the `Extraction` as JSON. Every import here runs once for each file, so keep them few.
 """
 
 import json
