@@ -47,6 +47,28 @@ def test_revoke_invalidates_the_key(run_cli, source, put_items):
     assert put_items(build_item()).status_code == 401
 
 
+def test_rotate_key_invalidates_the_previous_key(run_cli, source, put_items):
+    run_cli("source", "rotate-key", "--name", source.name)
+
+    assert put_items(build_item()).status_code == 401
+
+
+def test_new_key_of_a_revoked_source_writes_its_existing_items(
+    run_cli, source, add_item, put_items
+):
+    add_item(external_id="same")
+    run_cli("source", "revoke", "--name", source.name)
+
+    key = run_cli("source", "rotate-key", "--name", source.name).stdout.removesuffix("\n")
+
+    response = put_items(build_item("New", external_id="same"), headers=build_bearer_headers(key))
+    assert response.json()["results"][0]["status"] == "updated"
+
+
+def test_name_that_is_not_utf8_is_refused(run_cli, organisation):
+    assert "printable characters" in run_cli("source", "revoke", "--name", "caf\udce9").stderr
+
+
 def test_delete_removes_the_items(run_cli, source, add_item, search_titles):
     add_item("Budget")
 

@@ -5,7 +5,7 @@ import typer
 from ninefold.cli.context import OrganisationOption, open_organisation
 from ninefold.cli.output import print_table
 from ninefold.config import MediaConfig, load_config
-from ninefold.ingest.service import SourceSummary, list_failed_extractions, list_source_summaries
+from ninefold.ingest.summaries import SourceSummary, list_failed_extractions, list_source_summaries
 from ninefold.media.service import delete_source_with_media
 from ninefold.media.storage import MediaStorage
 from ninefold.sources import service
@@ -50,6 +50,14 @@ def revoke_source(name: NameOption, domain: OrganisationOption = None) -> None:
     with open_organisation(domain) as (session, organisation):
         service.revoke_source(session, service.get_source(session, organisation.id, name))
     typer.echo(f"Revoked the key of {name}.")
+
+
+@app.command("rotate-key")
+def rotate_key(name: NameOption, domain: OrganisationOption = None) -> None:
+    """Print a new key for a source, revoked or not, and invalidate its previous key."""
+    with open_organisation(domain) as (session, organisation):
+        key = service.issue_key(session, service.get_source(session, organisation.id, name))
+    typer.echo(key)
 
 
 @app.command("delete")
