@@ -177,6 +177,32 @@ def test_member_who_left_a_private_channel_loses_access(
     assert search_titles("budget") == []
 
 
+def test_export_from_before_a_removal_grants_the_reused_email_nothing(
+    write_conversation, run_importer, run_cli, member, create_member, search_titles
+):
+    write_conversation("groups.json", BOARD)
+    run_importer("chat")
+    run_cli("member", "remove", "--email", member.email)
+
+    run_importer("chat")
+
+    assert search_titles("budget", create_member(member.email)) == []
+
+
+def test_export_from_after_a_removal_grants_the_reused_email_access(
+    write_conversation, run_importer, run_cli, member, create_member, search_titles
+):
+    write_conversation("groups.json", BOARD)
+    run_importer("chat")
+    run_cli("member", "remove", "--email", member.email)
+    new_member = create_member(member.email)
+    write_conversation("groups.json", BOARD)
+
+    run_importer("chat")
+
+    assert search_titles("budget", new_member) == ["#board"]
+
+
 def test_deactivated_account_grants_no_access(
     write_conversation, write_input, run_importer, search_titles
 ):

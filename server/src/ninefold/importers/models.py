@@ -22,6 +22,8 @@ class ImportSettings(Base):
     source_id: Mapped[UUID] = mapped_column(primary_key=True)
     importer_name: Mapped[str]
     acl: Mapped[dict[str, Any]] = mapped_column(JSONB)
+    # The Unix time of each member's removal. An earlier export grants that email nothing.
+    removal_timestamps_by_email: Mapped[dict[str, float]] = mapped_column(JSONB, default=dict)
 
 
 class ManifestFile(Base):

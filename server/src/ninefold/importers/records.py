@@ -99,6 +99,7 @@ class PrivateGroup:
     name: str
     emails: Sequence[str]
     external_id_prefix: str
+    exported_at: datetime
 
 
 SkippedRecord = FailedRecord | ExcludedRecord

@@ -1,6 +1,8 @@
 """Keeps a source to one importer and one ACL, and applies a change of ACL to its items."""
 
+import math
 import sys
+import time
 from collections.abc import Iterator, Sequence
 from uuid import UUID
 
@@ -48,7 +50,7 @@ def apply_settings(
 
 def apply_private_group(session: Session, source: Source, group: PrivateGroup) -> None:
     """Write the members of `group`, and restrict items imported before it was private. Commits."""
-    replace_source_group(session, source, group.name, filter(None, map(parse_email, group.emails)))
+    replace_source_group(session, source, group.name, _list_member_emails(session, source, group))
     for external_ids in _list_ids(session, source, AclKind.SOURCE, group.external_id_prefix):
         replace_acl(session, source, external_ids, Acl(source_groups=[group.name]))
         session.execute(
@@ -62,12 +64,27 @@ def apply_private_group(session: Session, source: Source, group: PrivateGroup) -
 
 
 def revoke_import_grants(session: Session, organisation_id: UUID, email: str) -> None:
-    """Remove `email` from each source's ACL, so an import that still names it is refused."""
+    """Prevent a repeated import from granting `email` access, by its options or its groups."""
     for settings in session.scalars(
         select(ImportSettings).filter_by(organisation_id=organisation_id)
     ):
         remaining_emails = [other for other in settings.acl["emails"] if other != email]
         settings.acl = {**settings.acl, "emails": remaining_emails}
+        settings.removal_timestamps_by_email = {
+            **settings.removal_timestamps_by_email,
+            email: time.time(),
+        }
+
+
+def _list_member_emails(session: Session, source: Source, group: PrivateGroup) -> list[str]:
+    """Return the valid emails of `group`, except those of members removed since its export."""
+    settings = session.get_one(ImportSettings, (source.organisation_id, source.id))
+    return [
+        email
+        for email in filter(None, map(parse_email, group.emails))
+        if settings.removal_timestamps_by_email.get(email, -math.inf)
+        < group.exported_at.timestamp()
+    ]
 
 
 def _replace_source_acl(

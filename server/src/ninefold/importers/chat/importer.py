@@ -31,8 +31,14 @@ def list_chat_inputs(options: ReadOptions) -> Iterator[ImportInput | PrivateGrou
     root = _find_root(files_by_directory, options)
     workspace = Workspace(files_by_directory[root])
     workspace_signature = " ".join(file.signature for file in files_by_directory[root].values())
+    exported_at = min(file.modified_at for file in files_by_directory[root].values())
     yield from (
-        PrivateGroup(conversation.id, conversation.member_emails, conversation.external_id_prefix)
+        PrivateGroup(
+            conversation.id,
+            conversation.member_emails,
+            conversation.external_id_prefix,
+            exported_at,
+        )
         for conversation in workspace.conversations_by_id.values()
         if conversation.is_private
     )

@@ -20,6 +20,7 @@ def upgrade() -> None:
         sa.Column("source_id", sa.Uuid, primary_key=True),
         sa.Column("importer_name", sa.Text, nullable=False),
         sa.Column("acl", JSONB, nullable=False),
+        sa.Column("removal_timestamps_by_email", JSONB, nullable=False),
         build_source_foreign_key(),
     )
     op.create_table(
