@@ -9,6 +9,7 @@ import { type LabelledAction, TextButton } from "@/components/atoms/text-button"
 import { Icon } from "@/components/ui/icon";
 import { motion, radii, shadows, sizes, spacing } from "@/constants/theme";
 import { useTheme } from "@/contexts/theme-context";
+import { useKeyboardHeight } from "@/hooks/use-keyboard-height";
 
 const TOAST_DURATION_MS = 4000;
 const ACTION_TOAST_DURATION_MS = 8400;
@@ -67,6 +68,7 @@ const TOAST_CONFIG: ToastConfig = {
 /** Displays the toasts. Mount it once, above the navigator. */
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardHeight();
   const duration = useReducedMotion() ? 0 : motion.longDurationMs;
 
   return (
@@ -74,7 +76,9 @@ export function ToastHost(): ReactElement {
       config={TOAST_CONFIG}
       type="message"
       position="bottom"
-      bottomOffset={insets.bottom + BOTTOM_OFFSET}
+      // The library avoids the keyboard only on iOS, and Android does not resize for it.
+      avoidKeyboard={false}
+      bottomOffset={Math.max(insets.bottom + BOTTOM_OFFSET, keyboardHeight + spacing.md)}
       animationConfig={{ type: "timing", duration }}
     />
   );

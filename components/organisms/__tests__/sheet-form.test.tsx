@@ -1,7 +1,7 @@
-import { act, render, screen } from "@testing-library/react-native";
-import { DeviceEventEmitter } from "react-native";
+import { render, screen } from "@testing-library/react-native";
 
 import { SheetForm } from "@/components/organisms/sheet-form";
+import { showKeyboard } from "@/testing/keyboard";
 
 it("keeps its footer above the keyboard", () => {
   render(
@@ -13,11 +13,7 @@ it("keeps its footer above the keyboard", () => {
     />,
   );
 
-  act(() => {
-    for (const eventName of ["keyboardWillShow", "keyboardDidShow"]) {
-      DeviceEventEmitter.emit(eventName, { endCoordinates: { height: 300 } });
-    }
-  });
+  showKeyboard(300);
 
   expect(screen.root).toHaveStyle({ paddingBottom: 300 });
 });
