@@ -1,5 +1,9 @@
 import type { Highlight } from "@/lib/types";
 
+/** iOS draws nothing for a `Text` that is several thousand points tall. */
+const MAX_PARAGRAPH_LENGTH = 1_500;
+const LINE_OR_SENTENCE_BOUNDARY = /(?<=\n|[.!?] |。)/;
+
 export type TextSegment = { text: string; isHighlighted: boolean };
 
 /** Splits `text` at `highlights`, which are in ascending order and count code points. */
@@ -34,9 +38,32 @@ function splitSegments(segments: TextSegment[], separator: RegExp): TextSegment[
   return groups;
 }
 
-/** Groups `segments` into paragraphs, which blank lines separate. */
+/** Starts a new part at the first line or sentence after `MAX_PARAGRAPH_LENGTH` characters. */
+function splitLongParagraph(paragraph: TextSegment[]): TextSegment[][] {
+  const parts: TextSegment[][] = [[]];
+  let partLength = 0;
+  for (const { text, isHighlighted } of paragraph) {
+    let pendingText = "";
+    for (const sentence of text.split(LINE_OR_SENTENCE_BOUNDARY)) {
+      if (pendingText !== "" && partLength >= MAX_PARAGRAPH_LENGTH) {
+        parts.at(-1)?.push({ text: pendingText.trimEnd(), isHighlighted });
+        parts.push([]);
+        pendingText = "";
+        partLength = 0;
+      }
+      pendingText += sentence;
+      partLength += sentence.length;
+    }
+    parts.at(-1)?.push({ text: pendingText, isHighlighted });
+  }
+  return parts;
+}
+
+/** Groups `segments` into paragraphs, which blank lines separate, and splits very long ones. */
 export function splitParagraphs(segments: TextSegment[]): TextSegment[][] {
-  return splitSegments(segments, /\r?\n\s*\n/).filter((paragraph) => paragraph.length > 0);
+  return splitSegments(segments, /\r?\n\s*\n/)
+    .filter((paragraph) => paragraph.length > 0)
+    .flatMap(splitLongParagraph);
 }
 
 /** Groups `segments` into rows at line breaks, and each row into cells at tabs. */

@@ -44,6 +44,24 @@ describe("splitParagraphs", () => {
     expect(splitParagraphs([buildPlain("One\nTwo")])).toEqual([[buildPlain("One\nTwo")]]);
   });
 
+  it.each(["A line of a table\n", "A short sentence. ", "请提交预算报告。"])(
+    "splits a paragraph of 1,000 times %j into short parts",
+    (text) => {
+      const paragraphs = splitParagraphs([buildPlain(text.repeat(1_000))]);
+
+      expect(Math.max(...paragraphs.map(([segment]) => segment.text.length))).toBeLessThan(1_600);
+    },
+  );
+
+  it("keeps the text and the highlight on both sides of a split", () => {
+    const longLine = "a".repeat(1_500);
+
+    expect(splitParagraphs([buildPlain(`${longLine}\nThe `), buildMatch("budget")])).toEqual([
+      [buildPlain(longLine)],
+      [buildPlain("The "), buildMatch("budget")],
+    ]);
+  });
+
   it("returns no paragraph for an empty text", () => {
     expect(splitParagraphs([])).toEqual([]);
   });
