@@ -33,6 +33,25 @@ test("a starred search restores its query and filters after a restart", async ({
   await expect(page.getByRole("radio", { name: "7 days" })).toBeChecked();
 });
 
+test("a tap closes a swiped row without running its search, under reduced motion", async ({
+  page,
+  request,
+}) => {
+  const account = addMember();
+  await createSavedSearch(request, account, { name: "Leeds", query: "leeds" });
+  await page.emulateMedia({ reducedMotion: "reduce" });
+  await signIn(page, account);
+  await openTab(page, "Saved");
+  await swipeLeft(page.getByTestId("saved-search"));
+  await expect(getButton(page, "Delete Leeds")).toBeVisible();
+
+  // An open row's parent receives its pointer events.
+  await page.getByTestId("saved-search").click({ force: true });
+
+  await expect(getButton(page, "Delete Leeds")).toBeHidden();
+  await expect(getSearchField(page)).toBeHidden();
+});
+
 test("a saved search deleted by swipe stays deleted after a restart", async ({ page, request }) => {
   const account = addMember();
   await createSavedSearch(request, account, { name: "Leeds", query: "leeds" });

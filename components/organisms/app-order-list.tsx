@@ -13,8 +13,9 @@ import { appIconSizes, shadows, spacing } from "@/constants/theme";
 import type { SuiteApp } from "@/lib/types";
 
 const LONG_PRESS_DELAY_MS = 200;
-// The pan starts just after the long press, so that scrolling and swipe-back keep working.
-const PAN_DELAY_MS = LONG_PRESS_DELAY_MS + 20;
+// The delay keeps scrolling and swipe-back working. The pan cancels a pending long press, whose
+// JavaScript timer can be several frames late, so it must activate well after that timer.
+const PAN_DELAY_MS = LONG_PRESS_DELAY_MS + 100;
 const CELL_ANIMATIONS = { opacity: 1 };
 
 const MOVE_UP = { name: "moveUp", label: "Move up" };

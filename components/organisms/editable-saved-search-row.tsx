@@ -55,6 +55,11 @@ export function EditableSavedSearchRow({
     if (actionName === "delete") onDelete();
   }
 
+  function handlePress(): void {
+    // The release that ends a swipe can also arrive as a press.
+    if (!isOpen) onPress();
+  }
+
   function handleLongPress(): void {
     onOpen();
     swipeableRef.current?.openRight();
@@ -90,23 +95,25 @@ export function EditableSavedSearchRow({
       onSwipeableClose={onClose}
       containerStyle={styles.container}
     >
-      <SavedSearchRow
-        {...rowProps}
-        accessibilityActions={canEdit ? ACCESSIBILITY_ACTIONS : undefined}
-        onAccessibilityAction={(event: AccessibilityActionEvent) =>
-          runAction(event.nativeEvent.actionName)
-        }
-        onLongPress={handleLongPress}
-        onPress={() => {
-          if (!isOpen) onPress();
-        }}
-      />
+      {/* A tap on an open row goes to Swipeable alone, which closes the row. */}
+      <View collapsable={false} style={isOpen && styles.openRow}>
+        <SavedSearchRow
+          {...rowProps}
+          accessibilityActions={canEdit ? ACCESSIBILITY_ACTIONS : undefined}
+          onAccessibilityAction={(event: AccessibilityActionEvent) =>
+            runAction(event.nativeEvent.actionName)
+          }
+          onLongPress={handleLongPress}
+          onPress={handlePress}
+        />
+      </View>
     </Swipeable>
   );
 }
 
 const styles = StyleSheet.create({
   container: { marginBottom: spacing.xs, borderRadius: radii.row },
+  openRow: { pointerEvents: "box-only" },
   actions: { flexDirection: "row", gap: spacing.xs, paddingStart: spacing.xs },
   action: {
     alignItems: "center",
