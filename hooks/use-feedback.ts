@@ -4,6 +4,7 @@ import { FEEDBACK_LENGTH } from "@/constants/limits";
 import { countCodePoints, validateLength, type LengthError } from "@/lib/text";
 import type { FeedbackDraft, FeedbackEntry, FeedbackStatus } from "@/lib/types";
 import { useStoreDispatch, useStoreSelector } from "@/store/hooks";
+import { selectUnsentFeedbackCount } from "@/store/selectors";
 import {
   feedbackDraftChanged,
   feedbackRemoved,
@@ -34,11 +35,11 @@ export function useFeedback(): FeedbackForm {
     feedbackEntries: entries,
     isStorageFull,
   } = useStoreSelector((state) => state.outbox);
+  const unsentFeedbackCount = useStoreSelector(selectUnsentFeedbackCount);
   const [wasSubmitRejected, setWasSubmitRejected] = useState(false);
 
   const message = draft.message.trim();
   const lengthError = validateLength(message, FEEDBACK_LENGTH);
-  const hasUnsentText = message !== "" || entries.some(({ status }) => status !== "sent");
 
   return {
     draft,
@@ -48,7 +49,7 @@ export function useFeedback(): FeedbackForm {
     characterCount: countCodePoints(message),
     messageError: wasSubmitRejected || lengthError === "tooLong" ? lengthError : null,
     entries,
-    isStorageFull: isStorageFull && hasUnsentText,
+    isStorageFull: isStorageFull && unsentFeedbackCount > 0,
     submit: async () => {
       setWasSubmitRejected(lengthError !== null);
       return lengthError === null ? dispatch(submitFeedback()) : null;

@@ -25,8 +25,10 @@ export function selectOrganisationId({ session }: RootState): string | undefined
   return session.profile?.organisation?.id;
 }
 
+/** Counts queued and failed entries, and the draft if it has text. */
 export function selectUnsentFeedbackCount({ outbox }: RootState): number {
-  return outbox.feedbackEntries.filter(({ status }) => status !== "sent").length;
+  const draftCount = outbox.feedbackDraft.message.trim() === "" ? 0 : 1;
+  return draftCount + outbox.feedbackEntries.filter(({ status }) => status !== "sent").length;
 }
 
 export function selectHasQueuedWrites({ outbox }: RootState): boolean {

@@ -187,6 +187,17 @@ describe("signing out", () => {
     expect(device.secureStorageValue).toBeNull();
   });
 
+  it("asks first when the feedback form holds a draft", async () => {
+    await renderSignedInApp();
+    await openFeedback();
+    await typeText("Message", MESSAGE);
+    await pressButton("Back");
+
+    await pressButton("Sign out");
+
+    expect(screen.getByRole("button", { name: "Sign out anyway" })).toBeOnTheScreen();
+  });
+
   it("asks first when feedback is unsent", async () => {
     const device = await renderSignedInApp();
     await device.setOnline(false);
