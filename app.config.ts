@@ -20,8 +20,10 @@ const config: ExpoConfig = {
     bundleIdentifier: APPLICATION_ID,
     buildNumber: "1",
     icon: { light: "./assets/icon.png", dark: "./assets/icon-dark.png" },
-    // Cleartext HTTP is allowed only on the local network, where development builds find Metro.
     infoPlist: {
+      // iOS shows this only when the server is on the phone's own network.
+      NSLocalNetworkUsageDescription: "Ninefold connects to your organisation's server.",
+      // Cleartext HTTP is allowed only on the local network, where development builds find Metro.
       NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
     },
     config: { usesNonExemptEncryption: false },
