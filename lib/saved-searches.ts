@@ -1,6 +1,6 @@
 import type { AccountScope } from "@/lib/account-scope";
 import { hasStatus, ignoreApiError } from "@/lib/api/errors";
-import type { NewSavedSearch, SavedSearch } from "@/lib/types";
+import type { NewSavedSearch, SavedSearch, SavedSearchUpdate } from "@/lib/types";
 
 export function createSavedSearch(
   scope: AccountScope,
@@ -20,7 +20,7 @@ export function createSavedSearch(
 export function updateSavedSearch(
   scope: AccountScope,
   id: string,
-  changes: { name?: string; lastRunAt?: string },
+  changes: SavedSearchUpdate,
 ): Promise<SavedSearch> {
   return writeAndReload(scope, async () => {
     const updated = await scope.api.updateSavedSearch(id, changes);
@@ -57,7 +57,7 @@ export async function markSavedSearchAsRun(
   const { queryKey } = scope.queries.newMatchCounts;
   await scope.queryClient.cancelQueries({ queryKey });
   scope.queryClient.setQueryData(queryKey, (counts) => counts && { ...counts, [id]: 0 });
-  await updateSavedSearch(scope, id, { lastRunAt: new Date().toISOString() }).catch(ignoreApiError);
+  await updateSavedSearch(scope, id, { markAsRun: true }).catch(ignoreApiError);
   void scope.queryClient.invalidateQueries({ queryKey });
 }
 

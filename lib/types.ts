@@ -16,6 +16,7 @@ export type Organisation = Schemas["Organisation"];
 export type Profile = Schemas["Account"];
 export type Role = Schemas["Role"];
 export type SavedSearch = Schemas["SavedSearch"];
+export type SavedSearchUpdate = Schemas["SavedSearchUpdate"];
 export type SearchFilters = Schemas["SearchFilters-Output"];
 export type SearchItem = Schemas["SearchItem"];
 export type SearchResponse = Schemas["SearchResponse"];
@@ -29,6 +30,9 @@ export type Appearance = "system" | "light" | "dark";
 
 /** "offline" and "failed" apply only while there is no data to show. */
 export type LoadStatus = "loading" | "ready" | "offline" | "failed";
+
+export type ThumbnailState =
+  { status: "none" | "loading" | "failed" } | { status: "ready"; uri: string };
 
 export type SettingsValues = Omit<SearchSettings, "updatedAt" | "userId">;
 

@@ -17,6 +17,7 @@ import type {
   NewSavedSearch,
   Role,
   SavedSearch,
+  SavedSearchUpdate,
   SearchSettings,
   SuiteApp,
 } from "@/lib/types";
@@ -90,9 +91,10 @@ export const MEMBER_ROUTES: Record<string, (context: RouteContext) => Response> 
   "PATCH /saved-searches/{id}": ({ data, id, body }) => {
     const savedSearch = data.savedSearches.find((entry) => entry.id === id);
     if (!savedSearch) return createErrorResponse(404, "not_found");
-    Object.assign(savedSearch, body);
+    const { name, markAsRun } = body as SavedSearchUpdate;
+    if (markAsRun) savedSearch.lastRunAt = new Date().toISOString();
     savedSearch.name = findUnusedName(
-      savedSearch.name,
+      name ?? savedSearch.name,
       data.savedSearches.filter((entry) => entry.id !== id),
     );
     return createJsonResponse(savedSearch);

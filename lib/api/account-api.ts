@@ -9,6 +9,7 @@ import type {
   NewSavedSearch,
   Profile,
   SavedSearch,
+  SavedSearchUpdate,
   SearchCriteria,
   SearchResponse,
   SearchSettings,
@@ -61,7 +62,8 @@ export class AccountApi {
       to: filters.to,
       type: filters.itemType,
       mine: filters.ownedByMe,
-      timeZone: getTimeZone(),
+      // Only a custom range needs the time zone, and the server refuses one such as "GMT+05:30".
+      timeZone: filters.dateRange === "custom" ? getTimeZone() : undefined,
     };
     return this.session.send((client) => client.GET("/search", { params: { query } }), signal);
   }
@@ -86,9 +88,14 @@ export class AccountApi {
         parseAs: "arrayBuffer",
       });
       const mediaType = response.headers.get("Content-Type");
-      const isImage = data !== undefined && mediaType?.startsWith("image/");
+      // On Android, Expo's fetch resolves with a partial body when the connection drops.
+      const expectedByteCount = Number(response.headers.get("Content-Length"));
+      const isCompleteImage =
+        data !== undefined &&
+        data.byteLength >= expectedByteCount &&
+        mediaType?.startsWith("image/");
       return {
-        data: isImage ? `data:${mediaType};base64,${encodeBase64(data)}` : undefined,
+        data: isCompleteImage ? `data:${mediaType};base64,${encodeBase64(data)}` : undefined,
         error,
         response,
       };
@@ -103,7 +110,7 @@ export class AccountApi {
     return this.session.send((client) => client.POST("/saved-searches", { body }));
   }
 
-  updateSavedSearch(id: string, body: { name?: string; lastRunAt?: string }): Promise<SavedSearch> {
+  updateSavedSearch(id: string, body: SavedSearchUpdate): Promise<SavedSearch> {
     return this.session.send((client) =>
       client.PATCH("/saved-searches/{id}", { params: { path: { id } }, body }),
     );

@@ -42,6 +42,19 @@ describe("Preview", () => {
     expect(screen.getByTestId("thumbnail")).toHaveProp("source", [{ uri }]);
   });
 
+  it("shows the file's icon in place of a truncated thumbnail", async () => {
+    const device = await renderResult({ thumbnailKey: "lease", body: "" });
+    const headers = { "Content-Type": "image/webp", "Content-Length": "9000" };
+    device.network.replaceNextResponse(
+      "GET /items/{id}/thumbnail",
+      new Response("RIFF", { headers }),
+    );
+
+    await openResult();
+
+    expect(screen.getByText("No preview for this file")).toBeOnTheScreen();
+  });
+
   it.each([403, 404])("says that the item is no longer available after a %i", async (status) => {
     const device = await renderResult();
     device.network.replaceNextResponse(PREVIEW_ROUTE, createErrorResponse(status, "refused"));

@@ -85,6 +85,17 @@ describe("the contact filter", () => {
     ]);
   });
 
+  it("keeps its selection when the phone is briefly offline", async () => {
+    const device = await renderSearch("budget");
+    await pressButton("People");
+    await pressControl("checkbox", /^Daniel Reyes/);
+
+    await device.setOnline(false);
+    await device.setOnline(true);
+
+    expect(screen.getByRole("checkbox", { name: /^Daniel Reyes/ })).toBeChecked();
+  });
+
   it("searches the directory", async () => {
     await renderSearch();
     await pressButton("People");
@@ -122,6 +133,14 @@ describe("a custom date range", () => {
       to: "2027-01-08",
       timeZone,
     });
+  });
+
+  it("is the only range that sends the time zone", async () => {
+    const device = await renderSearch("budget");
+
+    await applyMoreFilter("radio", "7 days");
+
+    expect(listSearchParameters(device).at(-1)).not.toHaveProperty("timeZone");
   });
 
   it("may leave From empty", async () => {

@@ -19,7 +19,7 @@ export function SearchScreen({ route }: StaticScreenProps<SearchParams>): ReactE
   return (
     <ScreenLayout>
       <SearchHeader autoFocus={route.params.autoFocus && isOnline} />
-      {isOnline && <SearchFilterControls />}
+      <SearchFilterControls />
       <SearchContent />
     </ScreenLayout>
   );

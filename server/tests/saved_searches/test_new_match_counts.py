@@ -27,6 +27,17 @@ def test_search_that_never_ran_counts_from_when_it_was_saved(add_item, save_sear
     assert request_counts().json()[0]["newMatchCount"] == 0
 
 
+def test_marking_a_search_as_run_resets_its_count(
+    client, member, add_item, save_search, request_counts
+):
+    add_item("Budget", modified_at="2026-03-02T00:00:00Z")
+    search_id = save_search(lastRunAt=LAST_RUN_AT).json()["id"]
+
+    client.patch(f"/saved-searches/{search_id}", json={"markAsRun": True}, headers=member.headers)
+
+    assert request_counts().json()[0]["newMatchCount"] == 0
+
+
 @pytest.mark.parametrize(("time_zone", "expected_count"), [("UTC", 0), ("Asia/Tokyo", 1)])
 def test_custom_range_uses_the_time_zone(
     add_item, save_search, request_counts, time_zone, expected_count

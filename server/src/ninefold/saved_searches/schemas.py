@@ -28,6 +28,7 @@ class SavedSearchCreate(ApiModel):
 class SavedSearchUpdate(ApiModel):
     name: Name | None = None
     last_run_at: ClientDatetime | None = None
+    mark_as_run: bool = Field(False, description="Sets `lastRunAt` to the server's current time.")
 
 
 class SavedSearch(ApiModel):

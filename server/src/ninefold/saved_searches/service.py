@@ -1,4 +1,5 @@
 from collections.abc import Collection, Sequence
+from datetime import UTC, datetime
 
 from sqlalchemy import select
 from sqlalchemy.orm import Session
@@ -54,7 +55,9 @@ def update_saved_search(
     if update.name is not None:
         other_names = {other.name for other in rows if other is not row}
         row.name = _make_name_unique(update.name, other_names)
-    if update.last_run_at is not None:
+    if update.mark_as_run:
+        row.last_run_at = datetime.now(UTC)
+    elif update.last_run_at is not None:
         row.last_run_at = update.last_run_at
     return _describe_searches(session, caller, [row])[0]
 
