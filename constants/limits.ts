@@ -6,3 +6,6 @@ export const SAVED_SEARCH_NAME_LENGTH = { min: 1, max: 60 };
 
 export const MAX_SAVED_SEARCH_COUNT = 50;
 export const MAX_FILTER_CONTACT_COUNT = 50;
+
+/** The server counts matches exactly up to this value. A larger count means "more". */
+export const MAX_EXACT_MATCH_COUNT = 99;

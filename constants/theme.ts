@@ -48,7 +48,7 @@ const darkColors: Record<ColorToken, string> = {
   backdrop: "rgba(0, 0, 0, 0.66)",
 };
 
-export type ColorScheme = "light" | "dark";
+type ColorScheme = "light" | "dark";
 
 export type Theme = {
   scheme: ColorScheme;

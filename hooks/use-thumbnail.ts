@@ -2,9 +2,7 @@ import { useQuery } from "@tanstack/react-query";
 
 import { useAccountScope } from "@/contexts/account-scope-context";
 import { getStatusWithoutData } from "@/lib/api/queries";
-import type { SearchItem } from "@/lib/types";
-
-type ThumbnailState = { status: "none" | "loading" | "failed" } | { status: "ready"; uri: string };
+import type { SearchItem, ThumbnailState } from "@/lib/types";
 
 /** The image lives only in the account's query cache. Render it with `cachePolicy="none"`. */
 export function useThumbnail({ id, thumbnailKey }: SearchItem): ThumbnailState {

@@ -13,7 +13,7 @@ const THUMB_OFFSET = I18nManager.isRTL ? -THUMB_DISTANCE : THUMB_DISTANCE;
 
 type SwitchIndicatorProps = { isOn: boolean };
 
-/** The picture of a switch. The row around it is the control. */
+/** A non-interactive switch. The row around it is the control. */
 export function SwitchIndicator({ isOn }: SwitchIndicatorProps): ReactElement {
   const { colors } = useTheme();
   const offsetStyle = useAnimatedStyle(() => ({

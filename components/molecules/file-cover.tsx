@@ -10,7 +10,13 @@ import { Icon, type IconName } from "@/components/ui/icon";
 import { iconSizes, motion, radii, shadows, spacing } from "@/constants/theme";
 import { useTheme } from "@/contexts/theme-context";
 import { splitHighlights } from "@/lib/format/highlights";
-import type { HighlightColour, ItemPreview, ItemType, SearchItem } from "@/lib/types";
+import type {
+  HighlightColour,
+  ItemPreview,
+  ItemType,
+  SearchItem,
+  ThumbnailState,
+} from "@/lib/types";
 
 const COVER_ASPECT_RATIO = 1.12;
 const A4_ASPECT_RATIO = 1 / Math.SQRT2;
@@ -26,12 +32,9 @@ const ICONS_BY_ITEM_TYPE: Partial<Record<ItemType, IconName>> = {
   presentation: "slides",
 };
 
-export type Thumbnail =
-  { status: "none" | "loading" | "failed" } | { status: "ready"; uri: string };
-
 type FileCoverProps = {
   preview: ItemPreview;
-  thumbnail: Thumbnail;
+  thumbnail: ThumbnailState;
   highlightColour: HighlightColour | null;
 };
 

@@ -12,7 +12,7 @@ type PreferenceLinkProps = {
   label: string;
   /** The current choice, as text. */
   value?: string;
-  /** The current choice, as a picture. */
+  /** The current choice, as icons. */
   preview?: ReactNode;
   onPress: () => void;
 };
@@ -48,7 +48,7 @@ type PreferenceActionProps = {
   isDisabled?: boolean;
 };
 
-/** A row that acts at once. */
+/** A row that runs an action without opening a screen. */
 export function PreferenceAction({
   label,
   onPress,

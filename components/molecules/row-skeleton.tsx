@@ -10,7 +10,7 @@ const TITLE_WIDTHS = ["55%", "70%", "45%"] as const;
 
 type RowListSkeletonProps = { label: string };
 
-/** Stands for a list of two-line rows while it loads. */
+/** The placeholder for a list of two-line rows while it loads. */
 export function RowListSkeleton({ label }: RowListSkeletonProps): ReactElement {
   return (
     <Skeleton label={label} style={styles.rows}>
@@ -27,7 +27,7 @@ export function RowListSkeleton({ label }: RowListSkeletonProps): ReactElement {
   );
 }
 
-/** Stands for two groups of search results while they load. */
+/** The placeholder for two groups of search results while they load. */
 export function ResultListSkeleton(): ReactElement {
   return (
     <Skeleton label="Searching" style={styles.results}>

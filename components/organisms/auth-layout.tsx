@@ -14,7 +14,7 @@ type AuthLayoutProps = { title: string; subtitle: string; children: ReactNode; f
 
 /** The logo, a title and a form, for the screens that come before sign-in. */
 export function AuthLayout({ title, subtitle, children, footer }: AuthLayoutProps): ReactElement {
-  // The introduction gives way to the keyboard, which would otherwise cover the submit button.
+  // The logo and subtitle are hidden while the keyboard would otherwise cover the submit button.
   const isKeyboardOpen = useKeyboardHeight() > 0;
   const extraHeight = Math.max(0, useWindowDimensions().height - MIN_WINDOW_HEIGHT);
 

@@ -6,14 +6,15 @@ import { AppText } from "@/components/atoms/app-text";
 import { HighlightedText } from "@/components/atoms/highlighted-text";
 import { Skeleton, SkeletonBlock } from "@/components/atoms/skeleton";
 import { DetailList } from "@/components/molecules/detail-list";
-import { FileCover, FileCoverSkeleton, type Thumbnail } from "@/components/molecules/file-cover";
+import { FileCover, FileCoverSkeleton } from "@/components/molecules/file-cover";
 import type { PreviewProps } from "@/components/organisms/text-preview";
 import { appIconSizes, radii, spacing } from "@/constants/theme";
 import { formatDateTime } from "@/lib/format/dates";
 import { formatFileSize, formatFileType } from "@/lib/format/files";
 import { splitHighlights } from "@/lib/format/highlights";
+import type { ThumbnailState } from "@/lib/types";
 
-type FilePreviewProps = PreviewProps & { thumbnail: Thumbnail };
+type FilePreviewProps = PreviewProps & { thumbnail: ThumbnailState };
 
 export function FilePreview({
   preview,

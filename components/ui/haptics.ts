@@ -1,6 +1,6 @@
 import { ImpactFeedbackStyle, impactAsync } from "expo-haptics";
 
-/** Marks a star, a drop or a delete. A device without a haptic engine stays silent. */
+/** Confirms saving, reordering or deleting. It is a no-op on a device without a haptic engine. */
 export function playLightHaptic(): void {
   void impactAsync(ImpactFeedbackStyle.Light);
 }

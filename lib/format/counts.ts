@@ -1,5 +1,4 @@
-/** The server counts exactly up to this value. A larger count means "more". */
-const MAX_EXACT_MATCH_COUNT = 99;
+import { MAX_EXACT_MATCH_COUNT } from "@/constants/limits";
 
 export function formatNumber(value: number): string {
   return value.toLocaleString("en-GB");

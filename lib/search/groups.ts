@@ -1,7 +1,5 @@
+import { MAX_EXACT_MATCH_COUNT } from "@/constants/limits";
 import type { AppId, ResultGroup, SearchItem, SearchResponse, SuiteApp } from "@/lib/types";
-
-/** The server reports this count for 100 matches or more. */
-const CAPPED_MATCH_COUNT = 100;
 
 type ResponseGroup = SearchResponse["groups"][number];
 
@@ -13,7 +11,7 @@ export type GroupExtensions = Partial<Record<AppId, GroupExtension>>;
 export function removeItems(group: ResponseGroup, itemIds: string[]): ResponseGroup {
   const items = group.items.filter((item) => !itemIds.includes(item.id));
   const removedCount = group.items.length - items.length;
-  const isCapped = group.matchCount >= CAPPED_MATCH_COUNT;
+  const isCapped = group.matchCount > MAX_EXACT_MATCH_COUNT;
   return {
     ...group,
     items,

@@ -106,7 +106,7 @@ describe("full storage", () => {
     setItem.mockImplementation(storeItem);
   });
 
-  it("gives the result cache's space to queued feedback", async () => {
+  it("evicts the result cache to store queued feedback", async () => {
     const device = await renderSearch("budget");
     await pressButton("Back");
     await openFeedback();

@@ -46,7 +46,7 @@ function storeOutbox(): AppThunk<Promise<void>> {
 
     let isStored = await scope.records.outbox.write(getState().outbox);
     if (!isStored) {
-      // Cached results can be fetched again, so they give up their space to the outbox.
+      // Cached results can be fetched again, so they are evicted to free storage for the outbox.
       await scope.records.resultCache.remove();
       if (dependencies.scope !== scope) return;
       isStored = await scope.records.outbox.write(getState().outbox);
