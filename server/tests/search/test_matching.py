@@ -29,6 +29,8 @@ def get_highlighted_parts(item, field):
         ("Tomasz Wójcik of Łódź", "wojcik lodz"),
         ("Hauptstraße", "HAUPTSTRASSE"),
         ("ＢＵＤＧＥＴ", "budget"),
+        ("예산 보고서", '"예산 보고"'),
+        ("预算：第一季度", "预算：第一季度"),
         ("ｶﾞｽ料金", "ガス"),
         ("सभी मनुष्यों को", "मनुष्यों"),
     ],
@@ -58,6 +60,8 @@ def test_query_finds_text(add_item, run_search, field, text, query):
         ("Budget final", "Budget drafts", "budget -draft"),
         ("Budget draft, first", "Budget first draft", 'budget -"first draft"'),
         ("提交预算报告", "预计结算", "预算"),
+        ("提交预\n算报告", "不要干预。算了", "预算"),
+        ("의사 소견", "나의 사랑", "의사"),
         ("인사 발령", "인상 안내", "인사"),
     ],
 )
@@ -166,12 +170,24 @@ def test_document_with_more_terms_than_a_tsvector_holds_matches_exactly(
     assert search_titles(query) == expected
 
 
-def test_stemming_follows_the_organisation_language(session, organisation, add_item, search_titles):
-    organisation.language = "german"
+@pytest.mark.parametrize(
+    ("language", "title", "query"),
+    [
+        ("german", "Vertrag", "Verträgen"),
+        ("french", "Contrat signé", "signées"),
+        ("portuguese", "Informação", "informações"),
+        ("russian", "Новый", "новая"),
+        ("spanish", "Presentación", "presentaciones"),
+    ],
+)
+def test_stemming_follows_the_organisation_language(
+    session, organisation, add_item, search_titles, language, title, query
+):
+    organisation.language = language
     session.commit()
-    add_item("Vertrag")
+    add_item(title)
 
-    assert search_titles("Verträgen") == ["Vertrag"]
+    assert search_titles(query) == [title]
 
 
 @pytest.mark.parametrize(

@@ -34,6 +34,14 @@ _CONTINUATION = regex.compile(r"[\p{M}\u1160-\u11ff]")
 _DETACHED_CONTINUATION = regex.compile(
     f"(?<={_UNSPACED_SCRIPT.pattern}) ({_CONTINUATION.pattern}+)"
 )
+# Ends a run of such characters: punctuation or, in Korean, a space. Other scripts have spaces and
+# line breaks inside words where text was wrapped.
+_RUN_BOUNDARY = regex.compile(
+    rf"(?<={_UNSPACED_SCRIPT.pattern})\p{{P}}(?=[\p{{P}}\s]*{_UNSPACED_SCRIPT.pattern})"
+    r"|(?<=\p{Hangul})\s(?=[\p{P}\s]*\p{Hangul})"
+)
+# A letter that becomes a term of its own there, so that no word matches across the boundary.
+_RUN_BOUNDARY_TERM = "\u01c0"
 # Letters whose accent Unicode does not decompose.
 _BASE_LETTERS = str.maketrans(
     {"ø": "o", "ł": "l", "đ": "d", "ħ": "h", "\u0131": "i", "æ": "ae", "œ": "oe"}
@@ -73,7 +81,10 @@ _TRANSLATION_TABLE = _TranslationTable()
 def normalise_text(text: str) -> str:
     """Return the terms of `text`, separated by one or more spaces."""
     normalised = text.translate(_TRANSLATION_TABLE)
-    return normalised if normalised.isascii() else _DETACHED_CONTINUATION.sub(r"\1 ", normalised)
+    if normalised.isascii() or not _UNSPACED_SCRIPT.search(normalised):
+        return normalised
+    normalised = _RUN_BOUNDARY.sub(_RUN_BOUNDARY_TERM, text).translate(_TRANSLATION_TABLE)
+    return _DETACHED_CONTINUATION.sub(r"\1 ", normalised)
 
 
 def tokenise_text(text: str) -> list[str]:

@@ -1,5 +1,6 @@
 """The organisation's known terms and their stems."""
 
+import re
 from collections.abc import Collection, Sequence
 from itertools import chain
 from random import randrange
@@ -14,6 +15,12 @@ from ninefold.search_index.models import VocabularyTerm
 
 # One item in this many counts towards its terms' estimates, which spares most of the updates.
 SAMPLING_INTERVAL = 32
+# Terms have no accents, but these stemmers recognise some common endings only with theirs.
+ACCENTED_ENDINGS = {
+    "french": {"ee(s?)$": r"ée\1", "iere(s?)$": r"ière\1"},
+    "portuguese": {"cao$": "ção", "coes$": "ções", "encia(s?)$": r"ência\1"},
+    "russian": {"(?<=[аеиоуыэюя])и$": "й"},
+}
 
 _SELECT_KNOWN_TERMS = text("""
     SELECT ARRAY(
@@ -38,8 +45,11 @@ _ADD_TO_ESTIMATES = text("""
 
 
 def stem_terms(language: str, terms: Sequence[str]) -> list[str]:
+    words = terms
+    for ending, accented_ending in ACCENTED_ENDINGS.get(language, {}).items():
+        words = [re.sub(ending, accented_ending, word) for word in words]
     # A stemmer is cheap to create, and is not safe to share between threads.
-    stems = Stemmer(language, 0).stemWords(terms)
+    stems = Stemmer(language, 0).stemWords(words)
     return [stem or term for term, stem in zip(terms, stems, strict=True)]
 
 
