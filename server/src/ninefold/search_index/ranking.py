@@ -17,7 +17,7 @@ from ninefold.search_index.statistics import estimate_match_share
 
 MAX_MATCH_COUNT = 100
 # The first window is sized to hold about this many matches, readable or not.
-FIRST_WINDOW_CANDIDATE_COUNT = 2_000
+FIRST_WINDOW_CANDIDATE_COUNT = 1_000
 TYPICAL_HISTORY_MONTH_COUNT = 60
 # The newest month may have only begun.
 MIN_WINDOW_MONTH_COUNT = 2
